@@ -1,0 +1,26 @@
+// Date tests use literal local times; workers inherit the zone.
+process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Asia/Shanghai';
+
+const untranspiledPackages = [
+  '@react-native(-community)?/.*',
+  '@react-navigation/.*',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'immer',
+  'lucide-react-native',
+  'nanoid',
+  'nativewind',
+  'react-native(-.*)?',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['**/*.test.ts?(x)'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
+  testTimeout: 60_000,
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+};
