@@ -1,0 +1,33 @@
+"""Environment variables. The process environment takes precedence over apps/server/.env."""
+
+import os
+from pathlib import Path
+
+from django.core.exceptions import ImproperlyConfigured
+from dotenv import load_dotenv
+
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+load_dotenv(BASE_DIR / ".env")
+
+
+def get_string(name: str, default: str | None = None) -> str:
+    """Return the variable `name`. It is required unless a `default` is given."""
+    value = os.environ.get(name) or default
+    if value is None:
+        raise ImproperlyConfigured(f"Environment variable {name} is required")
+    return value
+
+
+def get_integer(name: str, default: int) -> int:
+    value = get_string(name, str(default))
+    if not value.isdecimal():
+        raise ImproperlyConfigured(f"{name} must be a non-negative integer, got {value!r}")
+    return int(value)
+
+
+def get_boolean(name: str, default: bool) -> bool:
+    value = get_string(name, str(default)).lower()
+    if value not in {"true", "false"}:
+        raise ImproperlyConfigured(f"{name} must be true or false, got {value!r}")
+    return value == "true"
