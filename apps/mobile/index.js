@@ -1,9 +1,22 @@
-/**
- * @format
- */
+// nanoid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+import './global.css';
 
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { assertHttpsApiUrl } from './src/services/native/config';
+import { createNativeServices } from './src/services/native/createNativeServices';
+import { registerBackgroundHandlers } from './src/services/native/registerBackgroundHandlers';
+
+assertHttpsApiUrl();
+registerBackgroundHandlers();
+
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
