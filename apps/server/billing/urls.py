@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from billing.views import EntitlementView, ReceiptView
+
+urlpatterns = [
+    path("entitlement", EntitlementView.as_view()),
+    path("billing/receipts", ReceiptView.as_view()),
+]

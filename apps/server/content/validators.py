@@ -1,0 +1,36 @@
+import re
+import unicodedata
+
+from django.core.exceptions import ValidationError
+from django.utils.translation import gettext as _
+
+CONTENT_ID_PATTERN = re.compile(r"[a-z0-9]+(?:[-_][a-z0-9]+)*")
+# C0 and C1 controls except the line feed, and the replacement character of a failed decoding.
+UNPRINTABLE_PATTERN = re.compile(r"[\x00-\x09\x0b-\x1f\x7f-\x9f\ufffd-\uffff]")
+MAX_COVER_LINE_WIDTH = 6
+
+
+def validate_content_id(value: str) -> None:
+    if not CONTENT_ID_PATTERN.fullmatch(value):
+        raise ValidationError(_("Use lowercase letters, digits and hyphens, as in jlpt-n5."))
+
+
+def validate_printable(value: str) -> None:
+    if match := UNPRINTABLE_PATTERN.search(value):
+        raise ValidationError(
+            _("Remove the unprintable character %(code_point)s at position %(position)d."),
+            params={"code_point": f"U+{ord(match[0]):04X}", "position": match.end()},
+        )
+
+
+def validate_single_line(value: str) -> None:
+    if "\n" in value:
+        raise ValidationError(_("Remove the line break."))
+    validate_printable(value)
+
+
+def validate_cover_line(value: str) -> None:
+    validate_single_line(value)
+    width = sum(2 if unicodedata.east_asian_width(character) in "WF" else 1 for character in value)
+    if width > MAX_COVER_LINE_WIDTH:
+        raise ValidationError(_("A cover line holds at most 6 Latin or 3 CJK characters."))
