@@ -43,3 +43,22 @@ class User(AbstractBaseUser, PermissionsMixin):
                 condition=models.Q(email=Lower("email")), name="user_email_is_lowercase"
             ),
         )
+
+    def clean(self) -> None:
+        super().clean()
+        self.email = User.objects.normalize_email(self.email)
+
+
+class LoginCode(models.Model):
+    """The current login code of an email address, which need not have an account yet."""
+
+    email = models.EmailField(unique=True)
+    # Changes with each request, so that a delayed task cannot replace a later request's code.
+    request_id = models.UUIDField(unique=True)
+    # Empty until the task that sends the code has generated it.
+    code_hash = models.CharField(max_length=64, blank=True)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    requested_at = models.DateTimeField(db_index=True)
+
+    def __str__(self) -> str:
+        return str(self.request_id)

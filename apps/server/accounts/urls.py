@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from accounts import views
+
+urlpatterns = [
+    path("auth/code", views.LoginCodeView.as_view()),
+    path("auth/verify", views.VerificationView.as_view()),
+    path("auth/refresh", views.TokenRefreshView.as_view()),
+    path("account", views.AccountView.as_view()),
+]

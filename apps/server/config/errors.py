@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any, Literal
 
 from django.db import OperationalError
-from django.http import Http404
+from django.http import Http404, JsonResponse
 from drf_spectacular.utils import OpenApiResponse
 from kombu.exceptions import OperationalError as BrokerError
 from redis import RedisError
@@ -14,6 +14,8 @@ from rest_framework import exceptions, serializers
 from rest_framework.response import Response
 
 logger = logging.getLogger(__name__)
+
+MAX_DETAIL_LENGTH = 500
 
 ErrorCode = Literal[
     "invalid_request",
@@ -76,6 +78,10 @@ class ApiError(Exception):
         fields = ApiErrorSerializer(self).data
         return {name: value for name, value in fields.items() if value is not None}
 
+    def build_response(self) -> JsonResponse:
+        """Build the response outside a DRF view, where no exception handler runs."""
+        return JsonResponse(self.build_body(), status=self.status_code)
+
 
 class ApiErrorSerializer(serializers.Serializer[ApiError]):
     code = serializers.CharField()
@@ -103,7 +109,9 @@ def describe_errors(*codes: ErrorCode) -> dict[int, OpenApiResponse]:
 
 def format_validation_errors(errors: object) -> str:
     """Flatten nested serializer `errors` to "path.to.field: message" items."""
-    return " ".join(_iterate_messages(errors, ()))
+    detail = " ".join(_iterate_messages(errors, ()))[:MAX_DETAIL_LENGTH]
+    # A message can quote input with a lone surrogate, which UTF-8 cannot encode.
+    return detail.encode(errors="replace").decode()
 
 
 def _iterate_messages(errors: object, path: tuple[str, ...]) -> Iterator[str]:
@@ -134,6 +142,8 @@ def _convert_exception(exception: Exception) -> ApiError | None:
             return ApiError("method_not_allowed", str(exception))
         case exceptions.APIException(status_code=400 | 406 | 415):
             return ApiError("invalid_request", format_validation_errors(exception.detail))
+        case RecursionError():
+            return ApiError("invalid_request", "The request body is nested too deeply.")
         case OperationalError() | RedisError() | BrokerError():
             logger.error("PostgreSQL or Redis is unavailable: %r", exception)
             return ApiError("service_unavailable", "A backing service is unavailable. Retry later.")

@@ -30,6 +30,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "config.middleware.reject_nul_in_url",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
@@ -80,8 +81,11 @@ CACHES = {
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # channels-redis blocks for 5 s on each read, which equals redis-py's default timeout.
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 30}]},
+        # channels-redis blocks for 5 s on each read, which equals redis-py's default timeout. The
+        # default of 100 connections is exceeded when many devices reconnect at once.
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_timeout": 30, "max_connections": 1000}]
+        },
     }
 }
 
@@ -95,13 +99,15 @@ STORAGES = {
 
 # Security
 
-SECURE_SSL_REDIRECT = True
+SECURE_SSL_REDIRECT = get_boolean("HTTPS_REDIRECT", True)
 SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 SESSION_COOKIE_SECURE = True
 CSRF_COOKIE_SECURE = True
+# A push of 1,000 custom words of maximum length is about 3 MB.
+DATA_UPLOAD_MAX_MEMORY_SIZE = 5 * 1024 * 1024
 
 # Accounts
 
@@ -117,6 +123,15 @@ SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(hours=1),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=180),
 }
+# name: (maximum request count, window in seconds)
+RATE_LIMITS = {
+    "login_code_per_email_hourly": (5, 60 * 60),
+    "login_code_per_email_daily": (20, 24 * 60 * 60),
+    "login_code_per_address": (30, 10 * 60),
+    "verification_per_address": (60, 10 * 60),
+    "admin_login_per_email": (10, 15 * 60),
+    "admin_login_per_address": (20, 15 * 60),
+}
 
 EMAIL_HOST = get_string("SMTP_HOST")
 EMAIL_PORT = get_integer("SMTP_PORT", 587)
@@ -131,7 +146,10 @@ DEFAULT_FROM_EMAIL = get_string("EMAIL_FROM")
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2}
 CELERY_TASK_IGNORE_RESULT = True
+# Keeps the redacting formatter of LOGGING in the worker.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 # API
 
@@ -153,7 +171,12 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "SCHEMA_PATH_PREFIX": "/",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "ENUM_NAME_OVERRIDES": {},
+    "ENUM_NAME_OVERRIDES": {
+        "CardState": "progress.models.CardState",
+        "Noise": "progress.models.Noise",
+        "RecordType": "progress.record_types.RECORD_TYPE_NAMES",
+        "StudyKind": "progress.models.StudyKind",
+    },
 }
 
 # Content and billing
@@ -164,8 +187,13 @@ ALLOW_SAMPLE_CONTENT = False
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "redacting": {
+            "class": "config.log_formatter.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {"django": {"handlers": [], "level": "WARNING"}},
 }

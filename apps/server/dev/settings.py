@@ -19,7 +19,7 @@ for name, value in LOCAL_DEFAULTS.items():
     os.environ.setdefault(name, value)
 
 from config.settings import *  # noqa: E402, F403
-from config.settings import INSTALLED_APPS, MIDDLEWARE, STORAGES  # noqa: E402
+from config.settings import INSTALLED_APPS, MIDDLEWARE, RATE_LIMITS, STORAGES  # noqa: E402
 
 DEBUG = True
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
@@ -40,6 +40,13 @@ WHITENOISE_AUTOREFRESH = True
 STORAGES = {
     **STORAGES,
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+
+# Every local client and end-to-end test shares one address.
+RATE_LIMITS = {
+    **RATE_LIMITS,
+    "login_code_per_address": (1000, 60),
+    "verification_per_address": (1000, 60),
 }
 
 RECEIPT_VERIFIER = "dev.receipt_verifier.verify_fake_receipt"

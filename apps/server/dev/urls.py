@@ -1,3 +1,5 @@
 from django.urls import include, path
 
-urlpatterns = [path("", include("config.urls"))]
+from dev.views import DevLoginView
+
+urlpatterns = [path("dev/login", DevLoginView.as_view()), path("", include("config.urls"))]

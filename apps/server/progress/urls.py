@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from progress import views
+
+urlpatterns = [
+    path("sync/push", views.SyncPushView.as_view()),
+    path("sync/pull", views.SyncPullView.as_view()),
+    path("leaderboard", views.LeaderboardView.as_view()),
+]

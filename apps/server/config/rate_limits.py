@@ -1,0 +1,42 @@
+"""Rate limits that all server processes share. settings.RATE_LIMITS lists them.
+
+DRF's throttles read and then write a request history, so concurrent requests exceed their limit.
+These use Redis's atomic increment.
+"""
+
+import math
+import time
+from ipaddress import IPv6Address, IPv6Network
+
+from django.conf import settings
+from django.core.cache import cache
+from django.http import HttpRequest
+from django.utils.crypto import salted_hmac
+
+from config.errors import ApiError
+
+
+def enforce_rate_limit(name: str, identifier: str) -> None:
+    """Count one request by `identifier`, and raise `throttled` if it exceeds the limit `name`."""
+    max_request_count, window_seconds = settings.RATE_LIMITS[name]
+    window_index, elapsed_seconds = divmod(time.time(), window_seconds)
+    digest = salted_hmac(name, identifier, algorithm="sha256").hexdigest()
+    key = f"rate-limit:{name}:{digest}:{window_index:.0f}"
+    cache.add(key, 0, timeout=2 * window_seconds)
+    if cache.incr(key) > max_request_count:
+        raise ApiError(
+            "throttled",
+            f"The limit is {max_request_count} requests in {window_seconds} seconds.",
+            retry_after_seconds=math.ceil(window_seconds - elapsed_seconds),
+        )
+
+
+def get_client_address(request: HttpRequest) -> str:
+    """Return the client's IPv4 address, or its /64 prefix: one IPv6 client controls all of it.
+
+    No header is read here. The ASGI server applies X-Forwarded-For for trusted proxies only.
+    """
+    address: str = request.META["REMOTE_ADDR"]
+    if ":" not in address:
+        return address
+    return str(IPv6Address(address).ipv4_mapped or IPv6Network((address, 64), strict=False))

@@ -1,0 +1,109 @@
+"""/ws/updates tells a device to fetch. It never carries records. docs/api.md has the messages."""
+
+import asyncio
+import json
+import logging
+import time
+from typing import Any
+
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from redis import RedisError
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework_simplejwt.authentication import JWTAuthentication
+
+from accounts.live_updates import Event, get_user_group
+from progress.leaderboard import LEADERBOARD_GROUP
+
+logger = logging.getLogger(__name__)
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+CLOSE_INVALID_MESSAGE = 4400
+CLOSE_UNAUTHENTICATED = 4401
+
+
+class UpdatesConsumer(AsyncJsonWebsocketConsumer):
+    # The base class leaves each of these groups on disconnect.
+    groups: list[str]
+    client_id: object = None
+    is_authenticated = False
+    # Closes the connection at the authentication timeout, and then at the token's expiry.
+    close_timer: asyncio.Task[None] | None = None
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:  # noqa: ANN401
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError as error:
+            # Returning drops the connection, and the client reconnects with backoff.
+            logger.warning("WebSocket dropped because Redis is unavailable: %r", error)
+        finally:
+            self.cancel_close_timer()
+
+    async def connect(self) -> None:
+        await self.accept()
+        self.start_close_timer(AUTHENTICATION_TIMEOUT_SECONDS)
+
+    async def receive(
+        self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: object
+    ) -> None:
+        try:
+            message = json.loads(text_data or "")
+        except (ValueError, RecursionError):
+            message = None
+
+        match self.is_authenticated, message:
+            case False, {"type": "authenticate", "accessToken": str(access_token)}:
+                self.client_id = message.get("clientId")
+                await self.authenticate_user(access_token)
+            case False, _:
+                await self.close(CLOSE_UNAUTHENTICATED)
+            case True, {"type": "subscribeLeaderboard"}:
+                await self.join_group(LEADERBOARD_GROUP)
+            case True, {"type": "unsubscribeLeaderboard"}:
+                await self.channel_layer.group_discard(LEADERBOARD_GROUP, self.channel_name)
+            case _:
+                await self.close(CLOSE_INVALID_MESSAGE)
+
+    async def authenticate_user(self, access_token: str) -> None:
+        authentication = JWTAuthentication()
+        try:
+            token = authentication.get_validated_token(access_token.encode(errors="replace"))
+            # Joining before the lookup leaves no interval in which a deletion goes unnoticed.
+            await self.join_group(get_user_group(token["user_id"]))
+            await database_sync_to_async(authentication.get_user)(token)
+        except AuthenticationFailed:
+            await self.close(CLOSE_UNAUTHENTICATED)
+            return
+        self.is_authenticated = True
+        self.start_close_timer(token["exp"] - time.time())
+        await self.send_json({"type": "ready"})
+
+    async def join_group(self, group: str) -> None:
+        if group not in self.groups:
+            self.groups.append(group)
+        await self.channel_layer.group_add(group, self.channel_name)
+
+    async def send_notification(self, event: Event) -> None:
+        is_excluded = self.client_id is not None and self.client_id == event["excluded_client_id"]
+        if self.is_authenticated and not is_excluded:
+            await self.send_json({"type": event["message_type"]})
+
+    async def close_connection(self, event: Event) -> None:
+        await self.close(CLOSE_UNAUTHENTICATED)
+
+    async def close(self, code: int | None = None, reason: str | None = None) -> None:
+        # Events can still arrive between the close frame and the disconnect.
+        self.is_authenticated = False
+        await super().close(code, reason)
+
+    def start_close_timer(self, delay_seconds: float) -> None:
+        async def close_after_delay() -> None:
+            await asyncio.sleep(delay_seconds)
+            await self.close(CLOSE_UNAUTHENTICATED)
+
+        self.cancel_close_timer()
+        self.close_timer = asyncio.create_task(close_after_delay())
+
+    def cancel_close_timer(self) -> None:
+        if self.close_timer is not None:
+            self.close_timer.cancel()

@@ -1,0 +1,226 @@
+from typing import ClassVar, Self
+
+from django.conf import settings
+from django.core.serializers.json import DjangoJSONEncoder
+from django.db import models
+
+MAX_CARD_STAGE = 8
+MAX_CHALLENGE_SCORE = 150
+MAX_ID_LENGTH = 200
+
+
+class CardState(models.TextChoices):
+    NEW = "new"
+    LEARNING = "learning"
+    REVIEW = "review"
+    MASTERED = "mastered"
+
+
+class StudyKind(models.TextChoices):
+    STUDY = "study"
+    LISTEN = "listen"
+    MATCH = "match"
+    SPELL = "spell"
+    CHALLENGE = "challenge"
+    PAPER = "paper"
+
+
+class Noise(models.TextChoices):
+    NONE = "none"
+    RAIN = "rain"
+    CAFE = "cafe"
+    FOREST = "forest"
+    WAVES = "waves"
+
+
+class SyncState(models.Model):
+    """The last sequence number assigned to any record of a user."""
+
+    user = models.OneToOneField(settings.AUTH_USER_MODEL, models.CASCADE, primary_key=True)
+    last_sequence = models.PositiveBigIntegerField(default=0)
+
+    def __str__(self) -> str:
+        return f"{self.user_id}: {self.last_sequence}"
+
+
+class SyncedRecord(models.Model):
+    """A record that devices push and pull.
+
+    Book, word and paper ids are not foreign keys: a record outlives the content it refers to.
+    """
+
+    # The field that identifies a record among those of one user.
+    key_field: ClassVar[str] = "record_id"
+
+    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, db_index=False)
+    # Reassigned on every write. A pull returns the records whose sequence exceeds its cursor.
+    sequence = models.PositiveBigIntegerField()
+    updated_at = models.DateTimeField()
+
+    objects: ClassVar[models.Manager[Self]]
+
+    class Meta:
+        abstract = True
+        indexes = (models.Index(fields=["user", "sequence"], name="%(class)s_user_sequence"),)
+
+    def __str__(self) -> str:
+        return self.key
+
+    @property
+    def key(self) -> str:
+        return str(getattr(self, self.key_field))
+
+
+class Card(SyncedRecord):
+    key_field = "word_id"
+
+    word_id = models.CharField(max_length=MAX_ID_LENGTH)
+    book_id = models.CharField(max_length=MAX_ID_LENGTH, null=True)
+    is_custom = models.BooleanField()
+    stage = models.PositiveSmallIntegerField()
+    due_at = models.DateTimeField()
+    correct_count = models.PositiveIntegerField()
+    wrong_count = models.PositiveIntegerField()
+    state = models.CharField(max_length=16, choices=CardState)
+    last_answered_at = models.DateTimeField(null=True)
+    introduced_on = models.DateField(null=True)
+    in_wrong_list = models.BooleanField()
+
+    class Meta(SyncedRecord.Meta):
+        constraints = (
+            models.UniqueConstraint(fields=["user", "word_id"], name="card_unique_per_user"),
+            models.CheckConstraint(
+                condition=models.Q(stage__lte=MAX_CARD_STAGE), name="card_stage_in_range"
+            ),
+        )
+
+
+class CustomWord(SyncedRecord):
+    record_id = models.UUIDField()
+    kanji = models.CharField(max_length=40, null=True)
+    kana = models.CharField(max_length=40)
+    meaning_zh = models.CharField(max_length=200)
+    note = models.CharField(max_length=500, null=True)
+    created_at = models.DateTimeField()
+    deleted = models.BooleanField()
+
+    class Meta(SyncedRecord.Meta):
+        constraints = (
+            models.UniqueConstraint(
+                fields=["user", "record_id"], name="custom_word_unique_per_user"
+            ),
+            models.CheckConstraint(
+                condition=models.Q(deleted=False)
+                | models.Q(kanji=None, kana="", meaning_zh="", note=None),
+                name="custom_word_tombstone_has_no_text",
+            ),
+        )
+
+
+class StudyLog(SyncedRecord):
+    record_id = models.UUIDField()
+    date = models.DateField()
+    kind = models.CharField(max_length=16, choices=StudyKind)
+    new_count = models.PositiveIntegerField()
+    review_count = models.PositiveIntegerField()
+    correct = models.PositiveIntegerField()
+    total = models.PositiveIntegerField()
+    minutes = models.PositiveIntegerField()
+    duration_seconds = models.PositiveIntegerField()
+
+    class Meta(SyncedRecord.Meta):
+        constraints = (
+            models.UniqueConstraint(fields=["user", "record_id"], name="study_log_unique_per_user"),
+        )
+
+
+class FocusSession(SyncedRecord):
+    record_id = models.UUIDField()
+    started_at = models.DateTimeField()
+    planned_min = models.PositiveSmallIntegerField()
+    actual_min = models.PositiveIntegerField()
+    completed = models.BooleanField()
+    noise = models.CharField(max_length=16, choices=Noise)
+
+    class Meta(SyncedRecord.Meta):
+        constraints = (
+            models.UniqueConstraint(
+                fields=["user", "record_id"], name="focus_session_unique_per_user"
+            ),
+        )
+
+
+class ChallengeScore(SyncedRecord):
+    record_id = models.UUIDField()
+    score = models.PositiveSmallIntegerField()
+    at = models.DateTimeField()
+
+    class Meta(SyncedRecord.Meta):
+        constraints = (
+            models.UniqueConstraint(
+                fields=["user", "record_id"], name="challenge_score_unique_per_user"
+            ),
+            models.CheckConstraint(
+                condition=models.Q(score__lte=MAX_CHALLENGE_SCORE), name="challenge_score_in_range"
+            ),
+        )
+
+
+class PaperAttempt(SyncedRecord):
+    record_id = models.UUIDField()
+    paper_id = models.CharField(max_length=MAX_ID_LENGTH)
+    answers = models.JSONField()
+    section_scores = models.JSONField()
+    section_index = models.PositiveIntegerField()
+    section_started_at = models.DateTimeField(null=True)
+    started_at = models.DateTimeField()
+    submitted_at = models.DateTimeField(null=True)
+
+    class Meta(SyncedRecord.Meta):
+        constraints = (
+            models.UniqueConstraint(
+                fields=["user", "record_id"], name="paper_attempt_unique_per_user"
+            ),
+        )
+
+
+class UserSettings(SyncedRecord):
+    key_field = "user_id"
+
+    active_book_id = models.CharField(max_length=MAX_ID_LENGTH, null=True)
+    daily_new_goal = models.PositiveSmallIntegerField()
+    speech_rate = models.FloatField()
+    reminder_time = models.CharField(max_length=5, null=True)
+    focus_min = models.PositiveSmallIntegerField()
+    short_break_min = models.PositiveSmallIntegerField()
+    long_break_min = models.PositiveSmallIntegerField()
+    rounds_to_long = models.PositiveSmallIntegerField()
+    nickname = models.CharField(max_length=20, blank=True)
+    book_plans = models.JSONField(default=list, encoder=DjangoJSONEncoder)
+
+    class Meta(SyncedRecord.Meta):
+        verbose_name_plural = "user settings"
+        constraints = (
+            models.UniqueConstraint(fields=["user"], name="user_settings_unique_per_user"),
+        )
+
+
+class BestScore(models.Model):
+    """A user's highest ChallengeScore in one period. Each push keeps it current."""
+
+    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, db_index=False)
+    # "all", or an ISO week such as "2027-W01".
+    period = models.CharField(max_length=8)
+    score = models.PositiveSmallIntegerField()
+    achieved_at = models.DateTimeField()
+
+    class Meta:
+        constraints = (
+            models.UniqueConstraint(fields=["user", "period"], name="best_score_unique_per_period"),
+        )
+        indexes = (
+            models.Index(fields=["period", "-score", "achieved_at", "id"], name="best_score_rank"),
+        )
+
+    def __str__(self) -> str:
+        return f"{self.period}: {self.score}"

@@ -1,0 +1,91 @@
+"""Splits the body of a push into valid and rejected records."""
+
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Any
+
+from rest_framework.serializers import ValidationError
+
+from accounts.models import User
+from config.errors import ApiError, ErrorCode, format_validation_errors
+from progress.models import MAX_ID_LENGTH, SyncedRecord
+from progress.record_serializers import MAX_CLOCK_SKEW
+from progress.record_types import ARRAY_TYPES, RECORD_TYPE_NAMES, SETTINGS_TYPE, RecordType
+from progress.serializers import SyncClientSerializer
+
+MAX_PUSH_RECORD_COUNT = 1000
+
+
+@dataclass(frozen=True)
+class RejectedRecord:
+    record_type: str
+    id: str | None
+    detail: str
+    code: ErrorCode = "invalid_request"
+
+
+@dataclass(frozen=True)
+class ValidatedPush:
+    client_id: str | None
+    records: list[SyncedRecord] = field(default_factory=list)
+    rejected_records: list[RejectedRecord] = field(default_factory=list)
+
+
+def validate_push(body: dict[str, Any], user: User, now: datetime) -> ValidatedPush:
+    """Return unsaved records of `user`. Raise if `body` as a whole is unacceptable."""
+    client = SyncClientSerializer(data=body)
+    client.is_valid(raise_exception=True)
+    push = ValidatedPush(client.validated_data.get("client_id"))
+
+    for record_type, items in _group_items(body).items():
+        # Constructing a serializer costs more than validating a record, so one serves all items.
+        serializer = record_type.serializer_class()
+        for item in items:
+            try:
+                values = serializer.run_validation(item)
+            except ValidationError as error:
+                detail = format_validation_errors(error.detail)
+                item_id = _get_item_id(record_type, item)
+                push.rejected_records.append(RejectedRecord(record_type.name, item_id, detail))
+            else:
+                push.records.append(record_type.model(**{**values, "user_id": user.id}))
+
+    latest_update = max((record.updated_at for record in push.records), default=now)
+    if latest_update > now + MAX_CLOCK_SKEW:
+        raise ApiError(
+            "clock_skew",
+            f"updatedAt {latest_update.isoformat()} is more than {MAX_CLOCK_SKEW.seconds} seconds "
+            "ahead of serverTime.",
+            server_time=now,
+        )
+    return push
+
+
+def _group_items(body: dict[str, Any]) -> dict[RecordType, list[object]]:
+    # Acknowledging an unknown key would tell the client that its records are stored.
+    unknown_keys = body.keys() - {*RECORD_TYPE_NAMES, "clientId"}
+    if unknown_keys:
+        raise ValidationError({min(unknown_keys): "Unknown record type."})
+
+    items_by_type = {record_type: body.get(record_type.name, []) for record_type in ARRAY_TYPES}
+    for record_type, items in items_by_type.items():
+        if not isinstance(items, list):
+            raise ValidationError({record_type.name: "Must be an array."})
+    if body.get(SETTINGS_TYPE.name) is not None:
+        items_by_type[SETTINGS_TYPE] = [body[SETTINGS_TYPE.name]]
+
+    record_count = sum(len(items) for items in items_by_type.values())
+    if record_count > MAX_PUSH_RECORD_COUNT:
+        raise ApiError(
+            "payload_too_large",
+            f"A push holds at most {MAX_PUSH_RECORD_COUNT} records, got {record_count}.",
+        )
+    return items_by_type
+
+
+def _get_item_id(record_type: RecordType, item: object) -> str | None:
+    """Return the id of an invalid `item`, or None if it has none that a response can carry."""
+    item_id = item.get(record_type.id_name) if isinstance(item, dict) else None
+    if isinstance(item_id, str) and len(item_id) <= MAX_ID_LENGTH and item_id.isprintable():
+        return item_id
+    return None
