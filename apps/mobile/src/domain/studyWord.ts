@@ -1,0 +1,61 @@
+import type { Card, CustomWord, Word } from '../api/generated/types.gen';
+
+/** A book word or a custom word, in the one shape that study and practice use. */
+export type StudyWord = Omit<Word, 'bookId'> & Pick<Card, 'bookId'> & { note?: string | null };
+
+export interface StudyItem {
+  word: StudyWord;
+  card: Card;
+}
+
+export function convertCustomWord({ id, kanji, kana, meaningZh, note }: CustomWord): StudyWord {
+  return {
+    id,
+    kanji,
+    kana,
+    meaningZh,
+    note,
+    bookId: null,
+    pos: '',
+    exampleJa: null,
+    exampleZh: null,
+    order: 0,
+    lesson: null,
+    pitchAccent: null,
+    searchKey: null,
+  };
+}
+
+type Spelling = Pick<Word, 'kanji' | 'kana'>;
+
+export function getHeadword(word: Spelling): string {
+  return word.kanji ?? word.kana;
+}
+
+/** Equal for the same word in different books; 上手/じょうず and 上手/うわて differ. */
+export function getSpellingKey(word: Spelling): string {
+  return `${getHeadword(word)}|${word.kana}`;
+}
+
+/** The first line of the meaning. A grammar point continues with its explanation. */
+export function getGloss({ meaningZh }: Pick<Word, 'meaningZh'>): string {
+  const lineEndIndex = meaningZh.indexOf('\n');
+  return lineEndIndex === -1 ? meaningZh : meaningZh.slice(0, lineEndIndex);
+}
+
+export function getExplanation(word: Pick<Word, 'meaningZh'>): string {
+  return word.meaningZh.slice(getGloss(word).length).trim();
+}
+
+export function splitSenses(word: Pick<Word, 'meaningZh'>): string[] {
+  return getGloss(word)
+    .replace(/[（(][^）)]*[）)]/g, '')
+    .split(/[；;，,、。]/)
+    .map((sense) => sense.trim())
+    .filter((sense) => sense !== '');
+}
+
+/** The kana without the notation that a speech engine would read aloud. */
+export function getSpokenText(word: Spelling): string {
+  return word.kana.replace(/[～〜~（）()]/g, '').replace(/[／/＋+]/g, '、');
+}
