@@ -1,0 +1,22 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { toLocalDate } from '../../domain/time';
+import { createSelector } from '../createSelector';
+
+/** The time that selectors use; at most a minute old. Thunks read `services.clock` instead. */
+const clockSlice = createSlice({
+  name: 'clock',
+  initialState: { nowMs: 0 },
+  reducers: {
+    clockTicked: (_state, action: PayloadAction<number>) => ({ nowMs: action.payload }),
+  },
+  selectors: {
+    selectNowMs: (state) => state.nowMs,
+  },
+});
+
+export const clockReducer = clockSlice.reducer;
+export const { clockTicked } = clockSlice.actions;
+export const { selectNowMs } = clockSlice.selectors;
+
+export const selectToday = createSelector([selectNowMs], toLocalDate);

@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const audioSlice = createSlice({ name: 'audio', initialState: {}, reducers: {} });
+
+export const audioReducer = audioSlice.reducer;

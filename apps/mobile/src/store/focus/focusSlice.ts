@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const focusSlice = createSlice({ name: 'focus', initialState: {}, reducers: {} });
+
+export const focusReducer = focusSlice.reducer;
