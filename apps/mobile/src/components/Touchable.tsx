@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { MOTION } from '../theme/tokens';
+
+const PRESSED_OPACITY = 0.8;
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'children' | 'style' | 'onPressIn' | 'onPressOut'
+> {
+  /** Positions the control in its parent, such as `flex-1`. */
+  containerClassName?: string;
+  /** Styles the surface that shrinks while pressed. */
+  className?: string;
+  children: ReactNode;
+}
+
+/** The one press behaviour of the app. */
+export function Touchable({
+  containerClassName = '',
+  className = '',
+  children,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const pressProgress = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({
+    flexGrow: 1,
+    opacity: 1 - pressProgress.get() * (1 - PRESSED_OPACITY),
+    transform: [{ scale: 1 - pressProgress.get() * (1 - MOTION.pressedScale) }],
+  }));
+
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      className={containerClassName}
+      onPressIn={() => pressProgress.set(withTiming(1, { duration: MOTION.pressDurationMs }))}
+      onPressOut={() => pressProgress.set(withSpring(0))}
+    >
+      <Animated.View style={animatedStyle}>
+        <View className={`grow ${className}`}>{children}</View>
+      </Animated.View>
+    </Pressable>
+  );
+}
