@@ -1,0 +1,3 @@
+export function AccountRows(): null {
+  return null;
+}

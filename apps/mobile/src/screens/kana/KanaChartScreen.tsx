@@ -1,0 +1,3 @@
+export function KanaChartScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LeaderboardScreen(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import type { PracticeSource } from '../../domain/practicePool';
+
+export function ListeningScreen(_props: StaticScreenProps<{ source: PracticeSource }>): null {
+  return null;
+}

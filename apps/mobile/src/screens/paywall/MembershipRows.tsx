@@ -1,0 +1,3 @@
+export function MembershipRows(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WrongWordsScreen(): null {
+  return null;
+}

@@ -1,0 +1,49 @@
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { StatusView } from '../../components/StatusView';
+import { useServices } from '../../services/ServicesContext';
+
+interface StorageErrorScreenProps {
+  hasRetried: boolean;
+  onRetry: () => void;
+}
+
+export function StorageErrorScreen({ hasRetried, onRetry }: StorageErrorScreenProps): ReactElement {
+  const { crashReporter, fileSharing, progressStorage } = useServices();
+
+  function exportStoredValues(): void {
+    const entries = progressStorage.getAllKeys().map((key) => [key, progressStorage.getItem(key)]);
+    fileSharing
+      .shareFile({
+        fileName: 'kotoha-backup.json',
+        mimeType: 'application/json',
+        content: JSON.stringify(Object.fromEntries(entries)),
+      })
+      .catch((error: Error) => crashReporter.reportError(error));
+  }
+
+  return (
+    <Screen>
+      <ScreenBody>
+        <StatusView
+          icon={DatabaseZap}
+          tone="danger"
+          title={hasRetried ? '仍然无法读取学习记录' : '无法读取学习记录'}
+          message="记录还原样保存在这台手机上。请重试或更新应用；重装之前，请先导出备份。"
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label="导出备份"
+          variant="secondary"
+          onPress={exportStoredValues}
+          className="flex-1"
+        />
+        <Button label="重试" onPress={onRetry} className="flex-[2]" />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function CustomWordsScreen(): null {
+  return null;
+}

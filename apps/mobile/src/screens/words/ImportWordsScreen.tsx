@@ -1,0 +1,3 @@
+export function ImportWordsScreen(): null {
+  return null;
+}
