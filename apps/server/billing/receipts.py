@@ -14,6 +14,7 @@ from config.errors import ApiError
 # A repeated receipt is verified again after this interval: its job may have been lost, and
 # Google Play keeps one purchase token across renewals.
 REVERIFICATION_INTERVAL = timedelta(minutes=5)
+MAX_NEW_RECEIPTS_PER_HOUR = 60
 
 
 def submit_receipt(user: User, payload: str) -> Receipt:
@@ -24,7 +25,7 @@ def submit_receipt(user: User, payload: str) -> Receipt:
     if Purchase.objects.filter(receipt__digest=digest).exclude(user=user).exists():
         raise ApiError("receipt_already_claimed", "The purchase belongs to another account.")
 
-    receipt, _ = Receipt.objects.get_or_create(user=user, digest=digest)
+    receipt = _get_or_create_receipt(user, digest)
     now = timezone.now()
     if receipt.queued_at is None or now - receipt.queued_at >= REVERIFICATION_INTERVAL:
         receipt.status = ReceiptStatus.PENDING
@@ -32,4 +33,20 @@ def submit_receipt(user: User, payload: str) -> Receipt:
         verify_receipt.delay(receipt.id, payload)
         # Stored last, so that the next request queues the job again after a broker failure.
         Receipt.objects.filter(id=receipt.id).update(queued_at=now)
+    return receipt
+
+
+def _get_or_create_receipt(user: User, digest: str) -> Receipt:
+    """Only new receipts count toward the limit, because each costs a row and a store request."""
+    receipts = Receipt.objects.filter(user=user)
+    if receipt := receipts.filter(digest=digest).first():
+        return receipt
+    window = timedelta(hours=1)
+    if receipts.filter(created_at__gt=timezone.now() - window).count() >= MAX_NEW_RECEIPTS_PER_HOUR:
+        raise ApiError(
+            "throttled",
+            f"The limit is {MAX_NEW_RECEIPTS_PER_HOUR} new receipts in an hour.",
+            retry_after_seconds=window.seconds,
+        )
+    receipt, _ = Receipt.objects.get_or_create(user=user, digest=digest)
     return receipt

@@ -1,11 +1,8 @@
-from typing import cast
-
 from drf_spectacular.utils import extend_schema
-from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.models import User
+from accounts.requests import AuthenticatedRequest
 from billing.receipts import submit_receipt
 from billing.serializers import (
     EntitlementSerializer,
@@ -21,7 +18,7 @@ class EntitlementView(APIView):
         operation_id="getEntitlement",
         responses={200: EntitlementSerializer, **describe_errors(*AUTHENTICATION_ERRORS)},
     )
-    def get(self, request: Request) -> Response:
+    def get(self, request: AuthenticatedRequest) -> Response:
         """Return the user's entitlement. An expired one keeps `productId` and `expiresAt`."""
         entitlement = find_entitlement(request.user)
         fields = {
@@ -50,9 +47,9 @@ class ReceiptView(APIView):
             ),
         },
     )
-    def post(self, request: Request) -> Response:
+    def post(self, request: AuthenticatedRequest) -> Response:
         """Queue the verification of a store receipt. Post it again to poll for the result."""
         serializer = ReceiptSubmissionSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        receipt = submit_receipt(cast(User, request.user), serializer.validated_data["receipt"])
+        receipt = submit_receipt(request.user, serializer.validated_data["receipt"])
         return Response(ReceiptResultSerializer(receipt).data, status=202)

@@ -36,7 +36,7 @@ def require_unique(values: Iterable[str], field_name: str) -> None:
         )
 
 
-class WordBookSerializer(serializers.Serializer[WordBook]):
+class WordBookSerializer(serializers.Serializer[Iterable[WordBook]]):
     id = serializers.CharField()
     title = serializers.CharField()
     category = BookCategoryField(BookCategory.choices)
@@ -141,7 +141,7 @@ class PaperSerializer(serializers.ModelSerializer[Paper]):
         return attrs
 
 
-class PaperSummarySerializer(serializers.Serializer[Paper]):
+class PaperSummarySerializer(serializers.Serializer[Iterable[Paper]]):
     id = serializers.CharField()
     title = serializers.CharField()
     kind = PaperKindField(PaperKind.choices)

@@ -47,16 +47,18 @@ def _parse_rows(table: Table, book: WordBook) -> list[Word]:
         for row in table.rows
     ]
     requires_lesson = any("lesson" in record for record in records)
+    # A separator at the end of every row is harmless. In some rows only, it has shifted a cell.
+    max_width = max(table.header.width, min(row.width for row in table.rows))
 
     words = []
     errors = []
     row_numbers_by_id: dict[str, int] = {}
     for row, record in zip(table.rows, records, strict=True):
-        if len(row.cells) > len(columns):
+        if len(row.cells) > len(columns) or row.width > max_width:
             message = _(
-                "Expected at most %(expected)d cells, got %(count)d. "
-                "Put text that contains the separator in quotation marks."
-            ) % {"expected": len(columns), "count": len(row.cells)}
+                "The row has more than the header's %(count)d cells. "
+                "Name every column, and quote text that contains the separator."
+            ) % {"count": len(columns)}
             errors.append(format_row_error(row.number, message))
             continue
         try:

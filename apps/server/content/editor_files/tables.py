@@ -32,7 +32,9 @@ MAX_UNCOMPRESSED_MEGABYTES = 100
 class Row:
     # As a spreadsheet shows it: from 1, and counting empty rows.
     number: int
+    # Without the empty cells at the end, which `width` counts.
     cells: list[str]
+    width: int
 
 
 @dataclass(frozen=True)
@@ -84,7 +86,7 @@ def _build_row(number: int, raw_cells: Sequence[str]) -> Row:
     cells = [cell and normalize_text(cell) for cell in raw_cells[:MAX_COLUMN_COUNT]]
     while cells and not cells[-1]:
         cells.pop()
-    return Row(number, cells)
+    return Row(number, cells, len(raw_cells))
 
 
 def _iterate_csv_rows(file: IO[bytes]) -> Iterator[list[str]]:

@@ -12,7 +12,7 @@ from django.utils.translation import gettext as _
 MAX_FILE_MEGABYTES = 20
 MEGABYTE = 1024 * 1024
 ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "gb18030"]
-ZERO_WIDTH_PATTERN = re.compile(r"[\u200b-\u200f\u2060\ufeff]")
+ZERO_WIDTH_PATTERN = re.compile(r"[\u200b\u200e\u200f\u2060\ufeff]")
 HALF_WIDTH_KANA_PATTERN = re.compile(r"[\uff61-\uff9f]+")
 
 

@@ -1,0 +1,18 @@
+from collections.abc import Callable
+
+from django.http import HttpRequest, HttpResponse
+from django.utils import translation
+
+Handler = Callable[[HttpRequest], HttpResponse]
+
+
+def localize_admin(get_response: Handler) -> Handler:
+    """Show the admin in Chinese. LANGUAGE_CODE would also translate the API's error details."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        if not request.path.startswith("/admin/"):
+            return get_response(request)
+        with translation.override("zh-hans"):
+            return get_response(request)
+
+    return handle_request
