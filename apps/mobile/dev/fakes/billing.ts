@@ -12,8 +12,10 @@ import type { Clock } from '../../src/services/device';
 import type { KeyValueStorage } from '../../src/services/storage';
 import { createFakeStorage } from './storage';
 
+export const YEARLY_PRODUCT_ID = 'com.kotoha.app.premium.yearly';
+
 export const FAKE_PLANS: Plan[] = [
-  { productId: 'com.kotoha.app.premium.yearly', title: '年度会员', price: '¥98', period: 'year' },
+  { productId: YEARLY_PRODUCT_ID, title: '年度会员', price: '¥98', period: 'year' },
   { productId: 'com.kotoha.app.premium.monthly', title: '月度会员', price: '¥12', period: 'month' },
 ];
 

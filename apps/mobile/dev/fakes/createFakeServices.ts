@@ -1,6 +1,6 @@
-import { AxiosError } from 'axios';
-
 import type { Services } from '../../src/services/services';
+import { createInMemoryServer, type InMemoryServer } from '../server/createInMemoryServer';
+import { connectThroughNetwork } from '../server/faults';
 import { createFakeAudioPlayer, type FakeAudioPlayer } from './audio';
 import { createFakeBilling, type FakeBilling } from './billing';
 import {
@@ -36,6 +36,8 @@ export interface FakeServices extends Services {
   clock: FakeClock;
   crashReporter: FakeCrashReporter;
   fileSharing: FakeFileSharing;
+  /** The server behind `server`. Two devices that share it sync with each other. */
+  inMemoryServer: InMemoryServer;
   keepAwake: FakeKeepAwake;
   lifecycle: FakeLifecycle;
   network: FakeNetwork;
@@ -48,7 +50,12 @@ export interface FakeServices extends Services {
 
 /** Returns the services of one simulated device. */
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
-  const { clock = createFakeClock(), network = createFakeNetwork() } = overrides;
+  const {
+    clock = createFakeClock(),
+    network = createFakeNetwork(),
+    inMemoryServer = createInMemoryServer({ clock }),
+    server = inMemoryServer.connection,
+  } = overrides;
   return {
     audioPlayer: createFakeAudioPlayer(),
     billing: createFakeBilling(clock),
@@ -57,19 +64,16 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     crashReporter: createFakeCrashReporter(),
     fileSharing: createFakeFileSharing(),
     getRandom: createSeededRandom(),
+    inMemoryServer,
     keepAwake: createFakeKeepAwake(),
     lifecycle: createFakeLifecycle(),
     network,
     notifications: createFakeNotifications(clock),
     progressStorage: createFakeStorage(),
-    server: {
-      baseUrl: '',
-      httpAdapter: () => Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK)),
-      openSocket: () => ({ send() {}, close() {} }),
-    },
     speech: createFakeSpeech(),
     splashScreen: createFakeSplashScreen(),
     tokenStorage: createFakeTokenStorage(),
     ...overrides,
+    server: connectThroughNetwork(server, network),
   };
 }

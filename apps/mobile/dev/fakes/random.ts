@@ -9,3 +9,13 @@ export function createSeededRandom(seed = 123_456_789): () => number {
     return state / MODULUS;
   };
 }
+
+export function pickInteger(min: number, max: number, getRandom: () => number): number {
+  return min + Math.floor(getRandom() * (max - min + 1));
+}
+
+export function createUuid(getRandom: () => number): string {
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
+    pickInteger(0, 15, getRandom).toString(16),
+  );
+}
