@@ -1,0 +1,49 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../src/App';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { createDevice, type DeviceSetup } from './device';
+
+/** Runs the timers and promises of `durationMs`, and renders their result. */
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Launches the whole app on what `services` has stored. Needs `startFakeTime`. */
+export async function launchApp(services: FakeServices): Promise<FakeServices> {
+  render(<App services={services} />);
+  // The first pass rehydrates and mounts Home; the second settles the requests that Home starts.
+  await advanceTime(0);
+  await advanceTime(0);
+  return services;
+}
+
+/** Launches the app on a new device with `setup` stored. */
+export async function renderApp(setup: DeviceSetup = {}): Promise<FakeServices> {
+  return launchApp((await createDevice(setup)).services);
+}
+
+/** Kills the app and launches it again after `downtimeMs`. */
+export async function restartApp(services: FakeServices, downtimeMs = 0): Promise<void> {
+  screen.unmount();
+  jest.setSystemTime(Date.now() + downtimeMs);
+  await launchApp(services);
+}
+
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function pressTab(name: string | RegExp): Promise<void> {
+  return pressControl('tab', name);
+}
+
+export async function typeText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}

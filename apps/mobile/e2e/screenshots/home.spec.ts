@@ -1,0 +1,43 @@
+import { test } from '../support/screenshotTest';
+
+const settings = { activeBookId: 'jlpt-n5', dailyNewGoal: 10 };
+
+test('first launch', async ({ openApp, captureScreen }) => {
+  await openApp();
+  await captureScreen('home-first-launch');
+});
+
+test('with work to do', async ({ openApp, captureScreen }) => {
+  await openApp({ settings, historyDayCount: 12 });
+  await captureScreen('home');
+});
+
+test('with an exam plan', async ({ openApp, captureScreen }) => {
+  const bookPlans = [
+    { bookId: 'jlpt-n5', targetDate: '2027-07-04', startLesson: null, skipsKnownWords: false },
+  ];
+  await openApp({ settings: { ...settings, bookPlans }, historyDayCount: 12 });
+  await captureScreen('home-exam-plan');
+});
+
+test('with a locked book', async ({ openApp, captureScreen }) => {
+  await openApp({ settings: { activeBookId: 'jtest-d-e' } });
+  await captureScreen('home-locked');
+});
+
+test('offline before the download', async ({ openApp, captureScreen }) => {
+  const app = await openApp({ settings });
+  await app.evaluate(({ services }) => {
+    services.cacheStorage.removeItem('books/jlpt-n5');
+    services.network.setOnline(false);
+  });
+  await app.restart();
+  await captureScreen('home-offline');
+});
+
+test('with unreadable storage', async ({ openApp, captureScreen }) => {
+  const app = await openApp();
+  await app.evaluate(({ services }) => services.progressStorage.setItem('cards/0', '{'));
+  await app.restart();
+  await captureScreen('storage-error');
+});
