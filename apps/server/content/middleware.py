@@ -1,7 +1,7 @@
 from collections.abc import Callable
 
 from django.http import HttpRequest, HttpResponse
-from django.utils import translation
+from django.utils import timezone, translation
 
 Handler = Callable[[HttpRequest], HttpResponse]
 
@@ -12,7 +12,7 @@ def localize_admin(get_response: Handler) -> Handler:
     def handle_request(request: HttpRequest) -> HttpResponse:
         if not request.path.startswith("/admin/"):
             return get_response(request)
-        with translation.override("zh-hans"):
+        with translation.override("zh-hans"), timezone.override("Asia/Shanghai"):
             return get_response(request)
 
     return handle_request

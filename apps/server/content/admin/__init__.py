@@ -8,3 +8,5 @@ from content.admin import books, papers, revisions, words
 __all__ = ["books", "papers", "revisions", "words"]
 
 admin.site.site_header = _("Kotoha administration")
+# The word and book tables need the width.
+admin.site.enable_nav_sidebar = False

@@ -94,7 +94,7 @@ class BookAdmin(admin.ModelAdmin):  # type: ignore[type-arg]  # generic only in 
         "title",
         "id",
         "category",
-        "premium",
+        "get_access_label",
         "render_words_link",
         "version",
         "position",
@@ -136,6 +136,10 @@ class BookAdmin(admin.ModelAdmin):  # type: ignore[type-arg]  # generic only in 
         content = export_book(get_object_or_404(WordBook, id=book_id))
         return build_download_response(content, f"{book_id}.xlsx")
 
+    @admin.display(description=_("access"), ordering="premium")
+    def get_access_label(self, book: WordBook) -> str:
+        return str(_("premium") if book.premium else _("free"))
+
     @admin.display(description=_("word count"), ordering="word_count")
     def render_words_link(self, book: WordBook) -> str:
         url = reverse("admin:content_word_changelist", query={"book__id__exact": book.id})
@@ -162,7 +166,7 @@ class BookAdmin(admin.ModelAdmin):  # type: ignore[type-arg]  # generic only in 
             obj, form.book_file.words, editor=editor, source_file=form.cleaned_data["file"]
         )
         if revision is None:
-            messages.info(request, _("The file equals the published version."))
+            messages.info(request, str(_("The file equals the published version.")))
         else:
             message = _(
                 "Published version %(version)d: %(added_count)d words added, "

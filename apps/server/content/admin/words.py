@@ -111,7 +111,7 @@ class WordAdmin(admin.ModelAdmin):  # type: ignore[type-arg]  # generic only in 
 
     @admin.display(description=_("word"), ordering="kana")
     def render_headword(self, word: Word) -> str:
-        return format_html('<span lang="ja">{}</span>', word)
+        return format_html('<span lang="ja" class="nowrap">{}</span>', word)
 
     @admin.display(description=_("meaning"))
     def get_gloss(self, word: Word) -> str:
