@@ -1,4 +1,5 @@
 import uuid
+from datetime import UTC, datetime
 
 import pytest
 from rest_framework.test import APIClient
@@ -19,6 +20,13 @@ def isolated_services(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     settings.CELERY_TASK_ALWAYS_EAGER = True
     settings.PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Frozen at Friday 2027-01-08 12:00 UTC. `clock.shift(seconds)` advances it."""
+    time_machine.move_to(datetime(2027, 1, 8, 12, tzinfo=UTC), tick=False)
+    return time_machine
 
 
 @pytest.fixture

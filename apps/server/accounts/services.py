@@ -6,7 +6,7 @@ from django.db import transaction
 from kombu.exceptions import OperationalError as BrokerError
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.exceptions import TokenError
-from rest_framework_simplejwt.tokens import RefreshToken
+from rest_framework_simplejwt.tokens import RefreshToken, Token
 
 from accounts.live_updates import disconnect_user
 from accounts.login_codes import consume_login_code, create_login_code, purge_expired_codes
@@ -63,7 +63,12 @@ def refresh_session(refresh_token: str) -> AuthSession:
         token = RefreshToken(refresh_token)  # type: ignore[arg-type]  # annotated as Token upstream
     except TokenError as error:
         raise ApiError("token_not_valid", "refreshToken is invalid or expired.") from error
-    return create_session(cast(User, JWTAuthentication().get_user(token)))
+    return create_session(get_token_user(token))
+
+
+def get_token_user(token: Token) -> User:
+    """Raises AuthenticationFailed if the user of `token` is deleted or deactivated."""
+    return cast(User, JWTAuthentication().get_user(token))
 
 
 def lock_user(user: User) -> None:

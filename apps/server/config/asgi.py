@@ -17,7 +17,11 @@ application = ProtocolTypeRouter(
         "http": BodySizeLimitMiddleware(django_application),
         # No origin check is needed: a connection authenticates with a token, never a cookie.
         "websocket": URLRouter(
-            [path("ws/updates", UpdatesConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
+            # django-stubs types path() for HTTP views only.
+            [
+                path("ws/updates", UpdatesConsumer.as_asgi()),  # type: ignore[arg-type, list-item]
+                re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type, list-item]
+            ]
         ),
     }
 )

@@ -1,6 +1,6 @@
-from collections.abc import Awaitable, Callable, Mapping
-from typing import Any
+from collections.abc import Callable
 
+from asgiref.typing import ASGIReceiveCallable, ASGIReceiveEvent, ASGISendCallable, HTTPScope
 from django.conf import settings
 from django.core.handlers.asgi import ASGIHandler
 from django.http import HttpRequest, HttpResponse
@@ -10,7 +10,6 @@ from config.errors import ApiError
 # Editors upload book files in the admin.
 MAX_ADMIN_BODY_BYTES = 32 * 1024 * 1024
 
-Message = Mapping[str, Any]
 Handler = Callable[[HttpRequest], HttpResponse]
 
 
@@ -21,21 +20,19 @@ class BodySizeLimitMiddleware:
         self.application = application
 
     async def __call__(
-        self,
-        scope: dict[str, Any],
-        receive: Callable[[], Awaitable[Message]],
-        send: Callable[[Message], Awaitable[None]],
+        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
     ) -> None:
         is_admin = scope["path"].startswith("/admin/")
         max_bytes = MAX_ADMIN_BODY_BYTES if is_admin else settings.DATA_UPLOAD_MAX_MEMORY_SIZE
         declared_bytes = int(dict(scope["headers"]).get(b"content-length", 0))
         received_bytes = 0
 
-        async def receive_within_limit() -> Message:
+        async def receive_within_limit() -> ASGIReceiveEvent:
             nonlocal received_bytes
             if declared_bytes <= max_bytes:
                 message = await receive()
-                received_bytes += len(message.get("body", b""))
+                if message["type"] == "http.request":
+                    received_bytes += len(message["body"])
                 if received_bytes <= max_bytes:
                     return message
             raise ApiError("payload_too_large", f"The request body exceeds {max_bytes} bytes.")

@@ -81,10 +81,19 @@ CACHES = {
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # channels-redis blocks for 5 s on each read, which equals redis-py's default timeout. The
-        # default of 100 connections is exceeded when many devices reconnect at once.
         "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_timeout": 30, "max_connections": 1000}]
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    # channels-redis blocks for 5 s on each read, redis-py's default timeout. Any
+                    # timeout also goes through asyncio.wait_for, which on Python 3.11 can lose a
+                    # consumer's cancellation. TCP keepalive detects a dead peer instead.
+                    "socket_timeout": None,
+                    "socket_keepalive": True,
+                    # The default of 100 is exceeded when many devices reconnect at once.
+                    "max_connections": 1000,
+                }
+            ]
         },
     }
 }

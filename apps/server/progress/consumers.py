@@ -4,8 +4,8 @@ import asyncio
 import json
 import logging
 import time
-from typing import Any
 
+from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, Scope
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from redis import RedisError
@@ -13,6 +13,7 @@ from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.authentication import JWTAuthentication
 
 from accounts.live_updates import Event, get_user_group
+from accounts.services import get_token_user
 from progress.leaderboard import LEADERBOARD_GROUP
 
 logger = logging.getLogger(__name__)
@@ -30,7 +31,9 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
     # Closes the connection at the authentication timeout, and then at the token's expiry.
     close_timer: asyncio.Task[None] | None = None
 
-    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:  # noqa: ANN401
+    async def __call__(
+        self, scope: Scope, receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
         try:
             await super().__call__(scope, receive, send)
         except RedisError as error:
@@ -65,12 +68,11 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
                 await self.close(CLOSE_INVALID_MESSAGE)
 
     async def authenticate_user(self, access_token: str) -> None:
-        authentication = JWTAuthentication()
         try:
-            token = authentication.get_validated_token(access_token.encode(errors="replace"))
+            token = JWTAuthentication().get_validated_token(access_token.encode(errors="replace"))
             # Joining before the lookup leaves no interval in which a deletion goes unnoticed.
             await self.join_group(get_user_group(token["user_id"]))
-            await database_sync_to_async(authentication.get_user)(token)
+            await database_sync_to_async(get_token_user)(token)
         except AuthenticationFailed:
             await self.close(CLOSE_UNAUTHENTICATED)
             return

@@ -31,8 +31,10 @@ class ValidatedPush:
     rejected_records: list[RejectedRecord] = field(default_factory=list)
 
 
-def validate_push(body: dict[str, Any], user: User, now: datetime) -> ValidatedPush:
+def validate_push(body: object, user: User, now: datetime) -> ValidatedPush:
     """Return unsaved records of `user`. Raise if `body` as a whole is unacceptable."""
+    if not isinstance(body, dict):
+        raise ValidationError(f"The request body must be an object, got {type(body).__name__}.")
     client = SyncClientSerializer(data=body)
     client.is_valid(raise_exception=True)
     push = ValidatedPush(client.validated_data.get("client_id"))

@@ -1,0 +1,1 @@
+"""Tests of the production processes: gunicorn, Celery, Redis and SMTP on loopback."""
