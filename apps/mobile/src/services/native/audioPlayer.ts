@@ -32,14 +32,16 @@ const QUEUE = [
 ] satisfies { id: AudioTrack; url: unknown }[];
 
 async function initializePlayer(): Promise<void> {
-  await TrackPlayer.setupPlayer({ autoHandleInterruptions: false }).catch(
-    (error: { code?: string }) => {
-      // The native player outlives a JavaScript reload.
-      if (error.code !== 'player_already_initialized') {
-        throw error;
-      }
-    },
-  );
+  await TrackPlayer.setupPlayer({
+    autoHandleInterruptions: false,
+    // On Android, automatic updates erase the lock-screen title at each loop point.
+    autoUpdateMetadata: Platform.OS === 'ios',
+  }).catch((error: { code?: string }) => {
+    // The native player can outlive a JavaScript reload.
+    if (error.code !== 'player_already_initialized') {
+      throw error;
+    }
+  });
   await TrackPlayer.setRepeatMode(RepeatMode.Track);
 }
 
@@ -60,25 +62,24 @@ function buildOptions(hasSkipControls: boolean): UpdateOptions {
 
 /** `previous` is null when the state of the native player is unknown or it has been released. */
 async function applyPlayback(previous: Playback | null, next: Playback): Promise<void> {
-  const trackIndex = QUEUE.findIndex(({ id }) => id === next.track);
   const isNewTrack = previous?.track !== next.track;
 
   if (previous?.hasSkipControls !== next.hasSkipControls) {
     await TrackPlayer.updateOptions(buildOptions(next.hasSkipControls));
   }
-  if (previous === null) {
-    await TrackPlayer.reset();
+  if (previous === null && (await TrackPlayer.getQueue()).length === 0) {
     // `isLiveStream` hides the position bar, which means nothing for a loop.
     await TrackPlayer.add(QUEUE.map((track) => ({ ...track, isLiveStream: true })));
   }
   // Android requests audio focus only after buffering, so resuming also restarts the track.
   if (isNewTrack || (next.isPlaying && !previous.isPlaying)) {
-    await TrackPlayer.skip(trackIndex);
+    await TrackPlayer.skip(QUEUE.findIndex(({ id }) => id === next.track));
   }
   if (isNewTrack || previous.title !== next.title || previous.subtitle !== next.subtitle) {
-    await TrackPlayer.updateMetadataForTrack(trackIndex, {
+    await TrackPlayer.updateNowPlayingMetadata({
       title: next.title,
       artist: next.subtitle,
+      artwork: require('./playerArtwork.png'),
       isLiveStream: true,
     });
   }
@@ -106,7 +107,7 @@ export function createAudioPlayer(): NativeAudioPlayer {
 
   async function updatePlayer(playback: Playback | null): Promise<void> {
     const previous = appliedPlayback;
-    // Stays null if a call below rejects, so that the next update starts from a reset.
+    // Stays null if a call below rejects, so that the next update sets everything again.
     appliedPlayback = null;
     if (playback === null) {
       if (isInitialized) {

@@ -1,6 +1,6 @@
 import Config from 'react-native-config';
 
-/** android/app/release.gradle and ios/configure-build.rb apply the same pattern at build time. */
+/** android/app/release-checks.gradle and ios/check-api-url.sh apply this pattern at build time. */
 const HTTPS_URL_PATTERN = /^https:\/\/[^\s/?#]+[^\s?#]*$/;
 
 /** Returns `API_URL` without a trailing slash, or an empty string when it is not set. */

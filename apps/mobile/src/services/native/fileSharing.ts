@@ -1,14 +1,14 @@
-import { File, Paths } from 'expo-file-system';
+// The default entry point joins paths through URL setters, which React Native's URL lacks.
+import { cacheDirectory, writeAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileSharing } from '../device';
 
 export const fileSharing: FileSharing = {
   async shareFile({ fileName, mimeType, content }) {
-    // The receiving app can read the file after the sheet closes, so the system evicts it later.
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(content);
-    await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+    // Left for the system to evict: the receiving app can read it after the sheet has closed.
+    const fileUri = `${cacheDirectory}${encodeURIComponent(fileName)}`;
+    await writeAsStringAsync(fileUri, content, { encoding: 'utf8' });
+    await shareAsync(fileUri, { mimeType, dialogTitle: fileName });
   },
 };
