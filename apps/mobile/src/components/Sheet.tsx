@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { useTheme } from '../theme/ThemeProvider';
@@ -25,6 +25,7 @@ interface SheetProps extends SheetControlProps {
 /** A bottom sheet. iOS presents one modal at a time, so never open a sheet from another. */
 export function Sheet({ isVisible, onClose, title, footer, children }: SheetProps): ReactElement {
   const { colors, variables } = useTheme();
+  const { width } = useWindowDimensions();
   const sheetRef = useRef<ActionSheetRef>(null);
 
   useEffect(() => {
@@ -33,10 +34,12 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
     } else if (sheetRef.current?.isOpen()) {
       sheetRef.current.hide();
     }
-  }, [isVisible]);
+  }, [isVisible, width]);
 
   return (
     <ActionSheet
+      // The library does not reposition an open sheet when a foldable phone changes size.
+      key={width}
       ref={sheetRef}
       // Refusing the request leaves `isVisible` as the only thing that closes the sheet.
       onRequestClose={() => {

@@ -24,11 +24,10 @@ export function PlainInput({
     <TextInput
       autoCapitalize="none"
       autoCorrect={false}
-      placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
       nativeID={isJapanese ? JAPANESE_NATIVE_ID : undefined}
       {...inputProps}
-      className={`text-foreground outline-none ${className}`}
+      className={`text-foreground outline-none placeholder:text-muted ${className}`}
       style={isJapanese ? JAPANESE_FONT_STYLE : undefined}
     />
   );

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { WordBook } from '../../api/generated/types.gen';
 import { BookCover } from '../../components/BookCover';
+import { fitFontSize } from '../../components/fitFontSize';
 import { LinearProgress } from '../../components/LinearProgress';
 import { Typography } from '../../components/Typography';
 import { formatCount } from '../../domain/formatting';
 import { selectBookProgress } from '../../store/content/contentSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { TEXT_STYLES } from '../../theme/tokens';
 
-const MAX_SHORT_TITLE_LENGTH = 10;
+/** The gutters, the cover and the gap beside it. */
+const TITLE_INSET = 126;
+const TITLE_SIZE_RANGE = { min: TEXT_STYLES.title.fontSize, max: TEXT_STYLES.display.fontSize };
 
 interface BookHeaderProps {
   book: WordBook;
@@ -20,6 +24,8 @@ export function BookHeader({ book, isDownloaded }: BookHeaderProps): ReactElemen
   const { learnedCount, masteredCount } = useAppSelector((state) =>
     selectBookProgress(state, book.id),
   );
+  const { width } = useWindowDimensions();
+  const fontSize = fitFontSize(book.title, width - TITLE_INSET, TITLE_SIZE_RANGE);
   const counts = [
     `学习中 ${formatCount(learnedCount - masteredCount)}`,
     `已掌握 ${formatCount(masteredCount)}`,
@@ -32,7 +38,8 @@ export function BookHeader({ book, isDownloaded }: BookHeaderProps): ReactElemen
       <View className="flex-1 gap-1.5">
         <Typography
           role="heading"
-          variant={book.title.length > MAX_SHORT_TITLE_LENGTH ? 'title' : 'display'}
+          variant="display"
+          style={{ fontSize, lineHeight: Math.round(fontSize * 1.4) }}
         >
           {book.title}
         </Typography>
