@@ -1,0 +1,72 @@
+"""One parser per source. `load_sources` runs them all on the download cache."""
+
+from dataclasses import dataclass
+from pathlib import Path
+
+from content_builder.meanings import DictionaryName
+from content_builder.records import Definition, ListedWord, Sentence
+from content_builder.sources import (
+    genki,
+    jec,
+    jlpt,
+    kaoyan,
+    krdict,
+    learnjapan,
+    minna,
+    syllabus,
+    tatoeba,
+    tufs,
+    wiktionary,
+)
+
+JLPT_LEVELS = ("N5", "N4", "N3", "N2", "N1")
+
+
+@dataclass(frozen=True)
+class Sources:
+    """The parsed sources. `sentences` has one list per source, best source first."""
+
+    jlpt_words: dict[str, list[ListedWord]]
+    biaori_words: list[ListedWord]
+    minna_words: list[ListedWord]
+    genki_words: list[ListedWord]
+    kaoyan_words: list[ListedWord]
+    college_words: list[ListedWord]
+    grammar_notes: list[learnjapan.GrammarNote]
+    definitions: dict[DictionaryName, list[Definition]]
+    sentences: list[list[Sentence]]
+
+
+def load_sources(directory: Path) -> Sources:
+    tufs_definitions = tufs.parse_definitions(directory / "tufs/vmod_ja_zt.sql")
+    return Sources(
+        jlpt_words={
+            level: jlpt.parse_words(directory / f"jlpt-waller/{level.lower()}.csv")
+            for level in JLPT_LEVELS
+        },
+        biaori_words=learnjapan.parse_words(directory / "learnjapan/words.csv"),
+        minna_words=minna.parse_words(directory / "minna/vocab.json"),
+        genki_words=genki.parse_words(directory / "genki/vocab.json"),
+        kaoyan_words=kaoyan.parse_words(directory / "kaoyan-203/exam-203-sources.json"),
+        college_words=syllabus.parse_words(directory / "syllabus/official_vocab_2023.csv"),
+        grammar_notes=learnjapan.parse_grammar_notes(directory / "learnjapan/grammar.csv"),
+        definitions={
+            "tufs": tufs_definitions,
+            "wiktionary": [
+                definition
+                for path in sorted(directory.glob("zhwiktionary/terms-*.json.gz"))
+                for definition in wiktionary.parse_definitions(path)
+            ],
+            "krdict": [
+                definition
+                for path in sorted(directory.glob("krdict/*.xml"))
+                for definition in krdict.parse_definitions(path)
+            ],
+        },
+        sentences=[
+            [sentence for definition in tufs_definitions for sentence in definition.examples],
+            tatoeba.parse_sentences(directory / "tatoeba/dev.txt")
+            + tatoeba.parse_sentences(directory / "tatoeba/test.txt"),
+            jec.parse_sentences(directory / "jec/JEC_basic_sentence_v1-2.csv"),
+        ],
+    )
