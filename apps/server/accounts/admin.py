@@ -8,10 +8,6 @@ from accounts.services import delete_account
 from config.errors import ApiError
 from config.rate_limits import enforce_rate_limit, get_client_address
 
-admin.site.site_header = "Kotoha administration"
-admin.site.site_title = "Kotoha"
-admin.site.site_url = None
-
 
 def handle_admin_login(request: HttpRequest) -> HttpResponse:
     """The admin's login view, with a rate limit on password attempts."""

@@ -35,7 +35,7 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
         self, scope: Scope, receive: ASGIReceiveCallable, send: ASGISendCallable
     ) -> None:
         try:
-            await super().__call__(scope, receive, send)
+            await super().__call__(scope, receive, send)  # type: ignore[arg-type]  # stub-only type
         except RedisError as error:
             # Returning drops the connection, and the client reconnects with backoff.
             logger.warning("WebSocket dropped because Redis is unavailable: %r", error)

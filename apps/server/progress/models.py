@@ -38,9 +38,19 @@ class SyncState(models.Model):
 
     user = models.OneToOneField(settings.AUTH_USER_MODEL, models.CASCADE, primary_key=True)
     last_sequence = models.PositiveBigIntegerField(default=0)
+    # By model name. A pull queries only the tables that changed after its cursor.
+    last_sequence_by_model = models.JSONField(default=dict)
 
     def __str__(self) -> str:
         return f"{self.user_id}: {self.last_sequence}"
+
+    def assign_sequence(self, record: "SyncedRecord") -> None:
+        self.last_sequence += 1
+        self.last_sequence_by_model[record._meta.model_name] = self.last_sequence
+        record.sequence = self.last_sequence
+
+    def has_changes(self, model: type["SyncedRecord"], since: int) -> bool:
+        return bool(self.last_sequence_by_model.get(model._meta.model_name, 0) > since)
 
 
 class SyncedRecord(models.Model):

@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any
 
 from django.db.models import CharField, F, Func, Q, Value
-from rest_framework.fields import DateTimeField
+from rest_framework.fields import DateField, DateTimeField
 
 from accounts.models import User
 from progress.models import SyncState, UserSettings
@@ -14,8 +14,11 @@ from progress.record_types import ARRAY_TYPES, RECORD_TYPES, RecordType
 
 PAGE_RECORD_COUNT = 20_000
 
-# The format of ApiRenderer. Django's connections use UTC.
-TIMESTAMP_TEMPLATE = Value('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+# The formats of ApiRenderer, which PostgreSQL produces faster. Django's connections use UTC.
+TO_CHAR_TEMPLATES: dict[type, str] = {
+    DateField: "YYYY-MM-DD",
+    DateTimeField: 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"',
+}
 
 
 def read_changes(user: User, since: int, now: datetime) -> dict[str, Any]:
@@ -23,20 +26,26 @@ def read_changes(user: User, since: int, now: datetime) -> dict[str, Any]:
 
     No lock is needed: a concurrent push moves a record past `cursor`, into the next pull.
     """
-    state = SyncState.objects.filter(user=user).first()
-    last_sequence = state.last_sequence if state else 0
-    if since > last_sequence:
+    state = SyncState.objects.filter(user=user).first() or SyncState(user=user)
+    if since > state.last_sequence:
         # This database never issued the cursor, for example after a restore from a backup.
         since = 0
-    cursor = _find_page_end(user, since, last_sequence)
-
+    cursor = _find_page_end(user, since, state.last_sequence)
     page_filter = Q(user=user, sequence__gt=since, sequence__lte=cursor)
-    user_settings = UserSettings.objects.filter(page_filter).first()
+
+    arrays = {
+        record_type.name: (
+            _read_rows(record_type, page_filter)
+            if state.has_changes(record_type.model, since)
+            else []
+        )
+        for record_type in ARRAY_TYPES
+    }
     return {
-        **{record_type.name: _read_rows(record_type, page_filter) for record_type in ARRAY_TYPES},
-        "settings": UserSettingsSerializer(user_settings).data if user_settings else None,
+        **arrays,
+        "settings": _read_settings(page_filter) if state.has_changes(UserSettings, since) else None,
         "cursor": cursor,
-        "hasMore": cursor < last_sequence,
+        "hasMore": cursor < state.last_sequence,
         "serverTime": now,
     }
 
@@ -62,15 +71,20 @@ def _read_rows(record_type: RecordType, page_filter: Q) -> list[dict[str, object
     return [dict(zip(columns, row, strict=True)) for row in rows.values_list(*columns.values())]
 
 
+def _read_settings(page_filter: Q) -> dict[str, object] | None:
+    user_settings = UserSettings.objects.filter(page_filter).first()
+    return UserSettingsSerializer(user_settings).data if user_settings else None
+
+
 @cache
 def _build_columns(record_type: RecordType) -> dict[str, str | Func]:
     """Map each JSON field of the record's serializer to the SQL expression of its value."""
     columns: dict[str, str | Func] = {}
     for name, field in record_type.serializer_class().fields.items():
-        source = str(field.source)
+        source, template = str(field.source), TO_CHAR_TEMPLATES.get(type(field))
         columns[name] = (
-            Func(F(source), TIMESTAMP_TEMPLATE, function="to_char", output_field=CharField())
-            if isinstance(field, DateTimeField)
+            Func(F(source), Value(template), function="to_char", output_field=CharField())
+            if template
             else source
         )
     return columns

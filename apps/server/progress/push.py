@@ -93,12 +93,11 @@ def _exclude_cards_of_deleted_words(user: User, cards: list[Card]) -> list[Card]
 
 
 def _store_records(state: SyncState, records: list[Record]) -> None:
-    """Upsert `records` of one model in one query, advancing `state.last_sequence` for each."""
+    """Upsert `records` of one model in one query."""
     if not records:
         return
     for record in records:
-        state.last_sequence += 1
-        record.sequence = state.last_sequence
+        state.assign_sequence(record)
     model = type(records[0])
     unique_fields = {"user_id", model.key_field}
     model.objects.bulk_create(

@@ -96,6 +96,14 @@ def test_pull_uses_nine_queries(user_client, django_assert_num_queries, array_le
         pull_records(user_client)
 
 
+def test_pull_queries_only_the_changed_tables(user_client, django_assert_num_queries):
+    push_records(user_client, **build_push())
+    push_records(user_client, studyLogs=[build_study_log()])
+
+    with django_assert_num_queries(3):
+        pull_records(user_client, since=7)
+
+
 def test_pull_is_compressed(user_client):
     push_records(user_client, cards=build_cards(20))
 

@@ -157,7 +157,7 @@ def test_update_over_five_minutes_ahead_refuses_the_whole_push(user_client):
 
 
 def test_user_cannot_read_the_records_of_another_user(user_client, client_factory, other_user):
-    push_records(user_client, cards=build_cards(10))
+    push_records(user_client, **build_push(2))
     expected = pull_records(user_client)
 
     push_records(client_factory(other_user), **build_push())
