@@ -40,22 +40,26 @@ const ROMAJI_OVERRIDES = {
   ふぇ: 'fe',
   ふぉ: 'fo',
   てぃ: 'ti',
+  ってぃ: 'tti',
   でぃ: 'di',
   でゅ: 'dyu',
   とぅ: 'tu',
   うぃ: 'wi',
   うぇ: 'we',
   うぉ: 'wo',
-  こんにちは: 'konnichiwa',
-  こんばんは: 'konbanwa',
   '・': ' ',
 };
 
+/** Words that end in the particle は, which is pronounced wa. */
+const FINAL_PARTICLE_PATTERN = /(こんにち|こんばん|また|あるい|じつ|もしく|[でてにと])は$/;
+
 /** Null for a grammar pattern. wanakana expands ー to a vowel only in katakana. */
 export function convertToRomaji(kana: string): string | null {
-  return isPlainKana(kana)
-    ? toRomaji(toKatakana(kana), { customRomajiMapping: ROMAJI_OVERRIDES })
-    : null;
+  if (!isPlainKana(kana)) {
+    return null;
+  }
+  const pronunciation = toKatakana(kana.replace(FINAL_PARTICLE_PATTERN, '$1わ'));
+  return toRomaji(pronunciation, { customRomajiMapping: ROMAJI_OVERRIDES });
 }
 
 /** A small vowel or ゃ, ゅ, ょ belongs to the kana before it; っ, ん and ー are morae. */

@@ -1,0 +1,109 @@
+import { buildBook, buildCard, buildWords } from '../../../dev/testing/builders';
+import { createDevice, readStoredState, startFakeTime } from '../../../dev/testing/device';
+import { selectCards } from '../records/recordSelectors';
+import type { RootState } from '../rootReducer';
+import { selectDueItems } from '../study/studySelectors';
+import { selectBookProgress } from './contentSelectors';
+import { selectBookContent, selectBookDownload } from './contentSlice';
+import { downloadBook, downloadRequiredBooks, refreshCatalog } from './contentThunks';
+
+const firstWords = buildWords(3);
+
+function countCachedWords(state: RootState) {
+  return selectBookContent(state, 'test-book')?.words.length;
+}
+
+/** A device that has cards for version 1 of the book and knows that version 2 exists. */
+async function createOutdatedDevice(nextVersion = buildBook(buildWords(1200))) {
+  const cards = firstWords.map((word) => buildCard(word));
+  const device = await createDevice({ books: [buildBook(firstWords)], cards });
+  device.services.inMemoryServer.publishBook(nextVersion);
+  await device.store.dispatch(refreshCatalog());
+  return device;
+}
+
+async function receiveFirstOfThreePages() {
+  const device = await createOutdatedDevice();
+  device.services.inMemoryServer.setFaults({ latencyMs: 100 });
+  device.store.dispatch(downloadBook('test-book'));
+  await jest.advanceTimersByTimeAsync(150);
+  return device;
+}
+
+beforeEach(startFakeTime);
+
+test('a download stores every page of the new version', async () => {
+  const { services, store } = await createOutdatedDevice();
+
+  await store.dispatch(downloadRequiredBooks());
+
+  expect(countCachedWords(await readStoredState(services))).toBe(1200);
+});
+
+test('a download reports the share of received pages', async () => {
+  const { store } = await receiveFirstOfThreePages();
+
+  expect(selectBookDownload(store.getState(), 'test-book')).toMatchObject({ progress: 1 / 3 });
+});
+
+test('an interrupted download keeps the cached version', async () => {
+  const { services } = await receiveFirstOfThreePages();
+
+  services.network.setOnline(false);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(countCachedWords(await readStoredState(services))).toBe(3);
+});
+
+test('pages of two versions are never combined', async () => {
+  const { services } = await receiveFirstOfThreePages();
+
+  services.inMemoryServer.publishBook(buildBook(buildWords(1300)));
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(countCachedWords(await readStoredState(services))).toBe(3);
+});
+
+test('a full disk fails the download with its own code', async () => {
+  const { services, store } = await createOutdatedDevice();
+  services.cacheStorage.writeError = new Error('disk full');
+
+  await store.dispatch(downloadBook('test-book'));
+
+  expect(selectBookDownload(store.getState(), 'test-book')).toEqual({
+    status: 'failed',
+    code: 'cache_write_failed',
+  });
+});
+
+test('a current book is not requested again', async () => {
+  const { services, store } = await createDevice({ settings: { activeBookId: 'jlpt-n5' } });
+  services.inMemoryServer.requests.length = 0;
+
+  await store.dispatch(downloadRequiredBooks());
+
+  expect(services.inMemoryServer.requests).toEqual([]);
+});
+
+test('an unreadable cached book counts as not downloaded', async () => {
+  const { services } = await createOutdatedDevice();
+
+  services.cacheStorage.setItem('books/test-book', '{');
+
+  expect(countCachedWords(await readStoredState(services))).toBeUndefined();
+});
+
+test('the card of a removed word is kept but not counted', async () => {
+  const { store } = await createOutdatedDevice(buildBook(buildWords(2)));
+
+  await store.dispatch(downloadRequiredBooks());
+
+  expect(selectCards(store.getState())).toHaveLength(3);
+  expect(selectBookProgress(store.getState(), 'test-book').learnedCount).toBe(2);
+});
+
+test('cards of a cached book that becomes premium are not due', async () => {
+  const { store } = await createOutdatedDevice(buildBook(firstWords, { premium: true }));
+
+  expect(selectDueItems(store.getState())).toEqual([]);
+});
