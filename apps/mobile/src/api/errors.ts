@@ -4,13 +4,26 @@ import { ZodError } from 'zod';
 import type { ApiError } from './generated/types.gen';
 import { zApiError } from './generated/zod.gen';
 
-/** `code` is the server's, or `offline`, `timeout`, `invalid_response` or `unexpected`. */
+/** Replaces the result of a request whose session ended before the response arrived. */
+export class SessionEndedError extends Error {
+  constructor() {
+    super('The session of the request has ended');
+  }
+}
+
+/**
+ * `code` is the server's, or `offline`, `timeout`, `session_ended`, `invalid_response` or
+ * `unexpected`.
+ */
 export interface RequestFailure extends Omit<ApiError, 'detail'> {
   /** Null when the server sent no error response. */
   status: number | null;
 }
 
 export function toRequestFailure(error: unknown): RequestFailure {
+  if (error instanceof SessionEndedError) {
+    return { status: null, code: 'session_ended' };
+  }
   if (!isAxiosError(error)) {
     return { status: null, code: error instanceof ZodError ? 'invalid_response' : 'unexpected' };
   }
@@ -31,6 +44,7 @@ const FAILURE_MESSAGES: Record<string, string> = {
   code_expired: '验证码已失效，请重新获取',
   not_authenticated: '请先登录',
   token_not_valid: '登录已过期，请重新登录',
+  session_ended: '已退出登录，请重新登录',
   user_not_found: '这个账号已被删除',
   premium_required: '开通会员后才能使用',
   not_found: '内容不存在或已下架',

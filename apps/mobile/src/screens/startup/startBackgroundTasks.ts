@@ -1,12 +1,20 @@
 import type { Unsubscribe } from '../../services/device';
+import { startCrashReportIdentity } from '../../store/account/startCrashReportIdentity';
 import { startClock } from '../../store/clock/startClock';
 import { startFocusTasks } from '../../store/focus/startFocusTasks';
 import { startEntitlementUpdates } from '../../store/premium/startEntitlementUpdates';
 import type { AppRuntime } from '../../store/types';
+import { startLiveUpdates } from '../../sync/startLiveUpdates';
 import { startSync } from '../../sync/startSync';
 
-/** `startSync` authenticates the API client, so it precedes every task that makes a request. */
-const BACKGROUND_TASKS = [startClock, startSync, startEntitlementUpdates, startFocusTasks];
+const BACKGROUND_TASKS = [
+  startClock,
+  startCrashReportIdentity,
+  startSync,
+  startLiveUpdates,
+  startEntitlementUpdates,
+  startFocusTasks,
+];
 
 /** Starts the work that continues whichever screen is open. */
 export function startBackgroundTasks(runtime: AppRuntime): Unsubscribe {

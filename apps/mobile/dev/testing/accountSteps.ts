@@ -1,0 +1,27 @@
+import type { FakeServices } from '../fakes/createFakeServices';
+import { advanceTime, pressButton, typeText } from './renderApp';
+import { EMAIL } from './syncSteps';
+
+/** React Query reports each change of a mutation from a timer. */
+const MUTATION_DELAY_MS = 10;
+
+export async function pressSubmitButton(name: string): Promise<void> {
+  await pressButton(name);
+  await advanceTime(MUTATION_DELAY_MS);
+}
+
+export async function submitEmail(email = EMAIL): Promise<void> {
+  await typeText('邮箱', email);
+  await pressSubmitButton('获取验证码');
+}
+
+export async function submitCode(code: string): Promise<void> {
+  await typeText('验证码', code);
+  await advanceTime(MUTATION_DELAY_MS);
+}
+
+/** Starts on the SignIn screen. */
+export async function completeSignIn(services: FakeServices, email = EMAIL): Promise<void> {
+  await submitEmail(email);
+  await submitCode(services.inMemoryServer.getLoginCode(email));
+}

@@ -1,0 +1,21 @@
+export const LOGIN_CODE_LENGTH = 6;
+
+/** A Chinese keyboard can produce full-width letters, and 。 for the dot. */
+export function normalizeEmail(text: string): string {
+  return text.normalize('NFKC').replace(/。/g, '.').trim().toLowerCase();
+}
+
+/** Returns the digits typed so far, or the code inside a pasted message. */
+export function extractLoginCode(text: string): string {
+  const digitGroups: string[] = text.normalize('NFKC').match(/\d+/g) ?? [];
+  const pastedCode = digitGroups.find((digits) => digits.length === LOGIN_CODE_LENGTH);
+  return pastedCode ?? digitGroups.join('').slice(0, LOGIN_CODE_LENGTH);
+}
+
+/** Counted in code points, as on the server. */
+export const MAX_NICKNAME_LENGTH = 20;
+
+/** An empty `nickname` gives the default that the leaderboard shows. */
+export function getDisplayName(nickname: string, userId: string): string {
+  return nickname || `学员${userId.slice(0, 4).toUpperCase()}`;
+}

@@ -1,0 +1,102 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import type { User } from '../../api/generated/types.gen';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { ScreenBody, ScreenFooter } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Emphasis, Typography } from '../../components/Typography';
+import { formatCount } from '../../domain/formatting';
+import { selectOwner, selectSignOutReason } from '../../store/account/accountSlice';
+import { useAppStore } from '../../store/hooks';
+import { type ChangeSet, countChanges } from '../../sync/changeSet';
+import { selectUnsyncedChanges } from '../../sync/syncSelectors';
+import { ChangeCountRows } from './ChangeCountRows';
+
+interface AccountSwitchStepProps {
+  newUser: User;
+  isLoading: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function AccountSwitchStep({
+  newUser,
+  isLoading,
+  onConfirm,
+  onCancel,
+}: AccountSwitchStepProps): ReactElement {
+  // A snapshot, because confirming erases this state while the screen is still visible.
+  const [state] = useState(useAppStore().getState);
+  const ownerEmail = selectOwner(state)?.email;
+  // An address gets a new user id only after its account was deleted.
+  const isOwnerDeleted =
+    selectSignOutReason(state) === 'accountDeleted' || ownerEmail === newUser.email;
+
+  return (
+    <>
+      <ScreenBody>
+        <View className="gap-1">
+          <Typography role="heading" variant="display">
+            要切换账号吗？
+          </Typography>
+          <Typography color="secondary">
+            本机的记录属于原账号 <Emphasis color="foreground">{ownerEmail}</Emphasis>
+            。登录新账号 <Emphasis color="foreground">{newUser.email}</Emphasis>{' '}
+            前，需要先从本机清除。
+          </Typography>
+        </View>
+        {isOwnerDeleted ? (
+          <Notice
+            icon={TriangleAlert}
+            tone="danger"
+            title="原账号已删除"
+            message="云端已没有这些记录，清除后无法恢复"
+          />
+        ) : (
+          <UnsyncedChanges changes={selectUnsyncedChanges(state)} />
+        )}
+      </ScreenBody>
+      <ScreenFooter>
+        <Button label="取消" variant="secondary" onPress={onCancel} className="flex-1" />
+        <Button
+          label="清除并登录"
+          variant="danger"
+          isLoading={isLoading}
+          onPress={onConfirm}
+          className="flex-1"
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+function UnsyncedChanges({ changes }: { changes: ChangeSet }): ReactElement {
+  const changeCount = countChanges(changes);
+  if (changeCount === 0) {
+    return (
+      <Notice
+        icon={CloudCheck}
+        tone="primary"
+        title="记录都已同步"
+        message="重新登录原账号即可找回"
+      />
+    );
+  }
+  return (
+    <>
+      <Notice
+        icon={TriangleAlert}
+        tone="danger"
+        title={`${formatCount(changeCount)} 项更改还没有同步`}
+        message="清除后无法恢复。想保留的话，请先登录原账号完成同步"
+      />
+      <Section title="将会丢失">
+        <ChangeCountRows changes={changes} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { createSelector } from '../store/createSelector';
+import { listRecords } from '../store/records/collection';
+import type { RootState } from '../store/rootReducer';
+import { selectSettings } from '../store/settings/settingsSlice';
+import {
+  buildRecordLists,
+  type ChangeSet,
+  countChanges,
+  filterChanges,
+  type SyncedRecord,
+} from './changeSet';
+
+function isDraftAttempt(record: SyncedRecord): boolean {
+  return 'submittedAt' in record && record.submittedAt === null;
+}
+
+/** Cached per shard, so that a change rescans one shard instead of every record. */
+const listUnsyncedRecords = weakMapMemoize(<Value extends SyncedRecord>(shard: Value[]) =>
+  shard.filter((record) => record.syncStatus !== 'synced' && !isDraftAttempt(record)),
+);
+
+/** The pending and the rejected records, which exist only on this device. */
+export const selectUnsyncedChanges = createSelector(
+  [(state: RootState) => state.records, selectSettings],
+  (records, settings): ChangeSet => ({
+    records: buildRecordLists((name) =>
+      listRecords(records[name].map((shard) => listUnsyncedRecords(shard))),
+    ),
+    settings: settings.syncStatus === 'synced' ? null : settings,
+  }),
+);
+
+export const selectPendingChanges = createSelector([selectUnsyncedChanges], (changes) =>
+  filterChanges(changes, (record) => record.syncStatus === 'pending'),
+);
+
+export const selectRejectedChanges = createSelector([selectUnsyncedChanges], (changes) =>
+  filterChanges(changes, (record) => record.syncStatus === 'rejected'),
+);
+
+export function selectPendingCount(state: RootState): number {
+  return countChanges(selectPendingChanges(state));
+}
