@@ -14,6 +14,8 @@ import { simulateHistory } from './simulateHistory';
 
 /** The history leaves the rest of each book unlearned, so that there are new words to study. */
 const MAX_LEARNED_FRACTION = 0.7;
+/** Both the sample and the full library have this book. */
+const DEFAULT_BOOK_ID = 'jlpt-n5';
 
 export function signInAsTestAccount(account: TestAccount): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api }) => {
@@ -27,19 +29,19 @@ export function signInAsTestAccount(account: TestAccount): AppThunk<Promise<void
 }
 
 /**
- * Stores `dayCount` days of study that end in the active book, or else the first free one. When
- * that book is too small for the daily goal, the earlier days use the other free books.
+ * Stores `dayCount` days of study that end in the active book, or else in JLPT N5. When that book
+ * is too small for the daily goal, the earlier days use the other free books.
  */
 export function loadHistory(dayCount: number): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const catalog = await dispatch(refreshCatalog());
     const freeBookIds = catalog.filter((book) => !book.premium).map((book) => book.id);
-    const { activeBookId, dailyNewGoal } = selectSettings(getState());
-    const bookIds = [...new Set(activeBookId ? [activeBookId, ...freeBookIds] : freeBookIds)];
+    const settings = selectSettings(getState());
+    const activeBookId = settings.activeBookId ?? DEFAULT_BOOK_ID;
 
     const words: Word[] = [];
-    for (const bookId of bookIds) {
-      const missingCount = dayCount * dailyNewGoal - words.length;
+    for (const bookId of new Set([activeBookId, ...freeBookIds])) {
+      const missingCount = dayCount * settings.dailyNewGoal - words.length;
       if (missingCount > 0) {
         await dispatch(downloadBook(bookId));
         const bookWords = selectBookContent(getState(), bookId)?.words ?? [];
@@ -52,7 +54,7 @@ export function loadHistory(dayCount: number): AppThunk<Promise<void>> {
     dispatch(
       saveRecords(simulateHistory({ words, dayCount, nowMs, getRandom: createSeededRandom() })),
     );
-    dispatch(saveSettings({ activeBookId: bookIds[0] ?? null }));
+    dispatch(saveSettings({ activeBookId }));
   };
 }
 

@@ -26,6 +26,8 @@ const FOCUS_HOUR = 10;
 const PRACTICE_HOUR = 13;
 const PRACTICE_KINDS: StudyKind[] = ['challenge', 'match', 'listen', 'spell'];
 const PRACTICE_CARD_COUNT = 18;
+/** The learner removes a word from Wrong Words when its card reaches this stage. */
+const WRONG_LIST_REMOVAL_STAGE = 6;
 
 interface HistoryOptions {
   /** The words to introduce, in order, spread evenly over the study sessions. */
@@ -78,7 +80,9 @@ export function simulateHistory(options: HistoryOptions): History {
       const grade = pickGrade(kind, getRandom);
       const seconds = kind === 'challenge' ? 60 / cards.length : pickInteger(5, 15, getRandom);
       log = addActivity(log, measureAnswer(card, grade, seconds * SECOND_MS));
-      cardsByWordId.set(card.wordId, scheduleCard(card, grade, timeMs));
+      const scheduled = scheduleCard(card, grade, timeMs);
+      const inWrongList = scheduled.inWrongList && scheduled.stage < WRONG_LIST_REMOVAL_STAGE;
+      cardsByWordId.set(card.wordId, { ...scheduled, inWrongList });
     }
     return log;
   }
