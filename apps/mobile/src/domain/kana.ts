@@ -45,6 +45,7 @@ const ROMAJI_OVERRIDES = {
   でゅ: 'dyu',
   とぅ: 'tu',
   うぃ: 'wi',
+  んうぃ: "n'wi",
   うぇ: 'we',
   うぉ: 'wo',
   '・': ' ',
