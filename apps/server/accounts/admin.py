@@ -2,6 +2,8 @@ from django.contrib import admin
 from django.contrib.auth.admin import UserAdmin as DjangoUserAdmin
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
+from django.utils.translation import gettext_lazy as _
+from redis import RedisError
 
 from accounts.models import User
 from accounts.services import delete_account
@@ -19,11 +21,10 @@ def handle_admin_login(request: HttpRequest) -> HttpResponse:
             enforce_rate_limit("admin_login_per_address", get_client_address(request))
             enforce_rate_limit("admin_login_per_email", email)
         except ApiError as error:
-            return HttpResponse(
-                f"Too many login attempts. Try again in {error.retry_after_seconds} seconds.",
-                content_type="text/plain",
-                status=error.status_code,
-            )
+            message = f"登录尝试过于频繁，请在 {error.retry_after_seconds} 秒后重试。"
+            return HttpResponse(message, status=429)
+        except RedisError:
+            return HttpResponse("无法连接 Redis，暂时不能登录，请稍后重试。", status=503)
     return admin.site.login(request)
 
 
@@ -36,7 +37,7 @@ class UserAdmin(DjangoUserAdmin):  # type: ignore[type-arg]  # generic only in t
     fieldsets = (
         (None, {"fields": ("id", "email", "password", "created_at")}),
         (
-            "Permissions",
+            _("Permissions"),
             {"fields": ("is_active", "is_staff", "is_superuser", "groups", "user_permissions")},
         ),
     )

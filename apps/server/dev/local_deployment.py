@@ -129,7 +129,17 @@ class LocalDeployment:
         }
         self.redis = self._add_service(
             "redis",
-            ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""],
+            [
+                "redis-server",
+                "--bind",
+                "127.0.0.1",
+                "--port",
+                str(redis_port),
+                "--save",
+                "",
+                "--dir",
+                str(log_directory),
+            ],
             redis_port,
         )
         self.worker = self._add_service(

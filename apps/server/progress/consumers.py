@@ -4,6 +4,7 @@ import asyncio
 import json
 import logging
 import time
+from typing import Literal
 
 from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, Scope
 from channels.db import database_sync_to_async
@@ -27,7 +28,7 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
     # The base class leaves each of these groups on disconnect.
     groups: list[str]
     client_id: object = None
-    is_authenticated = False
+    state: Literal["anonymous", "authenticated", "closed"] = "anonymous"
     # Closes the connection at the authentication timeout, and then at the token's expiry.
     close_timer: asyncio.Task[None] | None = None
 
@@ -54,15 +55,15 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
         except (ValueError, RecursionError):
             message = None
 
-        match self.is_authenticated, message:
-            case False, {"type": "authenticate", "accessToken": str(access_token)}:
+        match self.state, message:
+            case "anonymous", {"type": "authenticate", "accessToken": str(access_token)}:
                 self.client_id = message.get("clientId")
                 await self.authenticate_user(access_token)
-            case False, _:
+            case "anonymous", _:
                 await self.close(CLOSE_UNAUTHENTICATED)
-            case True, {"type": "subscribeLeaderboard"}:
+            case "authenticated", {"type": "subscribeLeaderboard"}:
                 await self.join_group(LEADERBOARD_GROUP)
-            case True, {"type": "unsubscribeLeaderboard"}:
+            case "authenticated", {"type": "unsubscribeLeaderboard"}:
                 await self.channel_layer.group_discard(LEADERBOARD_GROUP, self.channel_name)
             case _:
                 await self.close(CLOSE_INVALID_MESSAGE)
@@ -76,7 +77,7 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
         except AuthenticationFailed:
             await self.close(CLOSE_UNAUTHENTICATED)
             return
-        self.is_authenticated = True
+        self.state = "authenticated"
         self.start_close_timer(token["exp"] - time.time())
         await self.send_json({"type": "ready"})
 
@@ -87,7 +88,7 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
 
     async def send_notification(self, event: Event) -> None:
         is_excluded = self.client_id is not None and self.client_id == event["excluded_client_id"]
-        if self.is_authenticated and not is_excluded:
+        if self.state == "authenticated" and not is_excluded:
             await self.send_json({"type": event["message_type"]})
 
     async def close_connection(self, event: Event) -> None:
@@ -95,8 +96,9 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
 
     async def close(self, code: int | None = None, reason: str | None = None) -> None:
         # Events can still arrive between the close frame and the disconnect.
-        self.is_authenticated = False
-        await super().close(code, reason)
+        if self.state != "closed":
+            self.state = "closed"
+            await super().close(code, reason)
 
     def start_close_timer(self, delay_seconds: float) -> None:
         async def close_after_delay() -> None:

@@ -1,6 +1,6 @@
 """The seven synced records. Each serializer validates a push and declares the schema."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, timedelta
 from functools import partial
 from typing import Any
 from uuid import UUID
@@ -101,10 +101,12 @@ class ChallengeScoreSerializer(serializers.Serializer[models.ChallengeScore]):
     at = TimestampField()
     updatedAt = TimestampField(source="updated_at")
 
-    def validate_at(self, at: datetime) -> datetime:
-        if at > timezone.now() + MAX_CLOCK_SKEW:
-            raise serializers.ValidationError(f"Must not be in the future, got {at.isoformat()}.")
-        return at
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        # If updatedAt is ahead too, the push fails with clock_skew, which the client can correct.
+        if attrs["updated_at"] <= timezone.now() + MAX_CLOCK_SKEW < attrs["at"]:
+            message = f"Must not be in the future, got {attrs['at'].isoformat()}."
+            raise serializers.ValidationError({"at": message})
+        return attrs
 
 
 class PaperAttemptSerializer(serializers.Serializer[models.PaperAttempt]):

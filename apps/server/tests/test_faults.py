@@ -7,8 +7,10 @@ from threading import Event
 
 import httpx
 import pytest
+from django.db import connection, transaction
 from websockets import ConnectionClosed
 
+from accounts.services import lock_user
 from config.tests.helpers import get_error
 from dev.local_deployment import wait_until
 from dev.sample_records import build_card, build_study_log
@@ -23,6 +25,19 @@ def request_code(client, email):
 def verify_mailed_code(deployment, client, email):
     code = deployment.receive_login_code(email)
     return client.post("/auth/verify", json={"email": email, "code": code})
+
+
+def test_server_reconnects_after_postgresql_closes_its_connections(http_client):
+    http_client.get("/health")
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND usename = current_user"
+            " AND pid <> pg_backend_pid()"
+        )
+
+    wait_until(lambda: http_client.get("/health").status_code != 503, "a new connection")
+    assert http_client.get("/sync/pull").status_code == 200
 
 
 def test_killed_server_worker_loses_no_acknowledged_record(server, http_client):
@@ -54,6 +69,16 @@ def test_killed_server_worker_loses_no_acknowledged_record(server, http_client):
     assert [future.exception() for future in futures] == [None] * 3
     assert set(acknowledged_ids) - stored_ids == set()
     assert len(stored_ids) % 50 == 0
+
+
+def test_abandoned_pushes_do_not_exhaust_the_connection_pool(http_client, user):
+    for _ in range(12):  # The pool has 10 connections.
+        with transaction.atomic():
+            lock_user(user)
+            with pytest.raises(httpx.TimeoutException):
+                http_client.post("/sync/push", json={"studyLogs": [build_study_log()]}, timeout=0.1)
+
+    assert http_client.post("/sync/push", json={}).status_code == 200
 
 
 def test_sync_works_without_redis(deployment, http_client):

@@ -2,6 +2,7 @@ import pytest
 
 from accounts.models import LoginCode, User
 from accounts.tests.helpers import request_code
+from dev.local_deployment import find_free_port
 from dev.sample_records import build_push
 from progress.models import Card
 
@@ -14,6 +15,13 @@ def test_editor_logs_in_with_any_email_case(client, db):
     client.post("/admin/login/", {"username": "Editor@Example.com", "password": PASSWORD})
 
     assert client.get("/admin/").status_code == 200
+
+
+def test_admin_login_returns_503_without_redis(client, db, settings):
+    unreachable_url = f"redis://127.0.0.1:{find_free_port()}"
+    settings.CACHES = {"default": {**settings.CACHES["default"], "LOCATION": unreachable_url}}
+
+    assert client.post("/admin/login/", {"username": "a@example.com"}).status_code == 503
 
 
 def test_added_user_gets_a_lowercase_email(admin_client):

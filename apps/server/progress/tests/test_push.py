@@ -6,6 +6,7 @@ from config.tests.helpers import get_error
 from dev.sample_records import (
     build_card,
     build_cards,
+    build_challenge_score,
     build_custom_word,
     build_push,
     build_settings,
@@ -154,6 +155,14 @@ def test_update_over_five_minutes_ahead_refuses_the_whole_push(user_client):
     assert get_error(response) == (400, "clock_skew")
     assert response.json()["serverTime"] == "2027-01-08T12:00:00.000Z"
     assert Card.objects.count() == 0
+
+
+def test_score_from_a_fast_clock_returns_clock_skew_instead_of_a_rejection(user_client):
+    score = build_challenge_score(at="2027-01-09T12:00:00Z", updatedAt="2027-01-09T12:00:00Z")
+
+    response = user_client.post("/sync/push", {"challengeScores": [score]})
+
+    assert get_error(response) == (400, "clock_skew")
 
 
 def test_user_cannot_read_the_records_of_another_user(user_client, client_factory, other_user):
