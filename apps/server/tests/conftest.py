@@ -19,7 +19,7 @@ def deployment(django_db_setup, tmp_path_factory):
 
 @pytest.fixture(scope="package")
 def server(deployment):
-    return deployment.start_server(worker_count=1)
+    return deployment.start_server(worker_count=1, PGAPPNAME="test-server")
 
 
 @pytest.fixture(scope="package")

@@ -32,9 +32,9 @@ def test_server_reconnects_after_postgresql_closes_its_connections(http_client):
     with connection.cursor() as cursor:
         cursor.execute(
             "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND usename = current_user"
-            " AND pid <> pg_backend_pid()"
+            " WHERE datname = current_database() AND application_name = 'test-server'"
         )
+        assert cursor.rowcount > 0
 
     wait_until(lambda: http_client.get("/health").status_code != 503, "a new connection")
     assert http_client.get("/sync/pull").status_code == 200
