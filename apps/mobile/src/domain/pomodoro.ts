@@ -47,6 +47,10 @@ export function getBreakMin(timer: FocusPhase | BreakPhase): number {
   return isLastRound(timer) ? timer.settings.longBreakMin : timer.settings.shortBreakMin;
 }
 
+export function isRoundActive(timer: PomodoroTimer): timer is FocusPhase | BreakPhase {
+  return timer.phase === 'focus' || timer.phase === 'break';
+}
+
 export function isFocusRunning(timer: PomodoroTimer): boolean {
   return timer.phase === 'focus' && timer.pausedAtMs === null;
 }
@@ -79,7 +83,7 @@ export function startFocus(
   sessionId: string,
   nowMs: number,
 ): PomodoroTimer {
-  if (timer.phase === 'focus' || timer.phase === 'break') {
+  if (isRoundActive(timer)) {
     return timer;
   }
   return {

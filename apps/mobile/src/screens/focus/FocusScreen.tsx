@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { TabTopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
-import { isCountingDown } from '../../domain/pomodoro';
+import { isCountingDown, isRoundActive } from '../../domain/pomodoro';
 import { selectTodayFocusMinutes } from '../../store/focus/focusSelectors';
 import { selectTimer } from '../../store/focus/focusSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -38,7 +38,7 @@ export function FocusScreen(): ReactElement {
         <View className="grow items-center justify-center">
           <TimerRing timer={timer} />
         </View>
-        {permissions !== null && isCountingDown(timer) && <PermissionNotice {...permissions} />}
+        {permissions !== null && isRoundActive(timer) && <PermissionNotice {...permissions} />}
         <TimerButtons timer={timer} onStart={requestPermission} />
         <NoisePicker />
         <Typography variant="caption" color="muted" className="-mt-3 text-center">

@@ -16,7 +16,7 @@ export function PermissionNotice({
       <Notice
         icon={BellOff}
         title="通知未开启"
-        message="计时照常，到点不会提醒"
+        message="计时照常，但不会提醒"
         action={{
           label: '去开启',
           onPress: () => notifications.openSystemSettings('notifications'),

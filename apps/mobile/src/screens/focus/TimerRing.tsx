@@ -11,6 +11,7 @@ import {
   getNextRound,
   isCountingDown,
   isLastRound,
+  isRoundActive,
   type PomodoroTimer,
 } from '../../domain/pomodoro';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
@@ -20,9 +21,10 @@ import type { ColorRole } from '../../theme/tokens';
 import { useTickingNow } from '../common/useTickingNow';
 
 const MAX_RING_SIZE = 300;
-const RING_SIZE_PER_WINDOW_HEIGHT = 0.32;
+const RING_SIZE_PER_WINDOW_HEIGHT = 0.31;
 /** Fits the longest countdown, 120:00, inside the ring. */
 const FONT_SIZE_PER_RING_SIZE = 0.22;
+const MAX_LABEL_SCALE = 1.3;
 
 interface PhaseAppearance {
   title: string;
@@ -63,7 +65,7 @@ export function TimerRing({ timer }: { timer: PomodoroTimer }): ReactElement {
   const fontSize = Math.round(size * FONT_SIZE_PER_RING_SIZE);
 
   const { title, caption, color } = getAppearance(timer, settings);
-  const hasStarted = timer.phase === 'focus' || timer.phase === 'break';
+  const hasStarted = isRoundActive(timer);
   const durationMs = hasStarted ? getDurationMs(timer) : settings.focusMin * MINUTE_MS;
   const remainingMs = hasStarted ? calculateRemainingMs(timer, nowMs) : durationMs;
   const countdown = formatCountdown(remainingMs);
@@ -78,7 +80,9 @@ export function TimerRing({ timer }: { timer: PomodoroTimer }): ReactElement {
         aria-label={`${title}，${countdown}，${caption}`}
         className="items-center"
       >
-        <Typography color="secondary">{title}</Typography>
+        <Typography color="secondary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          {title}
+        </Typography>
         <Typography
           variant="headword"
           isTabular
@@ -87,7 +91,7 @@ export function TimerRing({ timer }: { timer: PomodoroTimer }): ReactElement {
         >
           {countdown}
         </Typography>
-        <Typography variant="caption" color="muted">
+        <Typography variant="caption" color="muted" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
           {caption}
         </Typography>
       </View>

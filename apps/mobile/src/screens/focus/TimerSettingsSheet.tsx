@@ -5,7 +5,7 @@ import type { PomodoroSettings } from '../../api/generated/types.gen';
 import { Sheet, type SheetControlProps } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { Typography } from '../../components/Typography';
-import { PHASE_MINUTES_RANGE, ROUND_COUNT_RANGE } from '../../domain/pomodoro';
+import { isRoundActive, PHASE_MINUTES_RANGE, ROUND_COUNT_RANGE } from '../../domain/pomodoro';
 import { selectPomodoroSettings } from '../../store/focus/focusSelectors';
 import { selectTimer } from '../../store/focus/focusSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -21,7 +21,7 @@ const DURATION_FIELDS = [
 export function TimerSettingsSheet(sheetProps: SheetControlProps): ReactElement {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectPomodoroSettings);
-  const { phase } = useAppSelector(selectTimer);
+  const timer = useAppSelector(selectTimer);
 
   function saveField(field: keyof PomodoroSettings, value: number): void {
     dispatch(saveSettings({ pomodoro: { ...settings, [field]: value } }));
@@ -29,9 +29,7 @@ export function TimerSettingsSheet(sheetProps: SheetControlProps): ReactElement 
 
   return (
     <Sheet title="计时设置" {...sheetProps}>
-      {(phase === 'focus' || phase === 'break') && (
-        <Typography color="secondary">修改从下一轮开始生效。</Typography>
-      )}
+      {isRoundActive(timer) && <Typography color="secondary">修改从下一轮开始生效。</Typography>}
       <View className="gap-2 pb-2">
         {DURATION_FIELDS.map(({ field, label }) => {
           const controlProps = {

@@ -40,5 +40,9 @@ export function startListeningLog({ store, services }: AppRuntime): Unsubscribe 
     }
   }
 
-  return observeState(store, selectListening, accumulateTime);
+  const stopObserving = observeState(store, selectListening, accumulateTime);
+  return () => {
+    stopObserving();
+    accumulateTime(null);
+  };
 }

@@ -5,9 +5,8 @@ import type { Services } from '../../services/services';
 import type { Utterance } from '../../services/speech';
 import { startDeadlineTimer } from '../../services/startDeadlineTimer';
 import { observeState } from '../observeState';
-import type { RootState } from '../rootReducer';
 import { selectSettings } from '../settings/settingsSlice';
-import type { AppRuntime } from '../types';
+import type { AppRuntime, AppStore } from '../types';
 import {
   listeningPaused,
   type ListeningSession,
@@ -31,20 +30,19 @@ function getSpokenMeaning(word: StudyWord): string {
     .replace(/[～〜~]/g, '');
 }
 
-function buildSpeechSteps(state: RootState, word: StudyWord): SpeechStep[] {
-  const { gapSeconds, repeatCount } = selectListeningOptions(state);
-  const rate = selectSettings(state).speechRate;
-  const reading: SpeechStep[] = [
-    {
+/** Reads the store at each step, so that a changed option applies to the current word. */
+function* generateSteps(store: AppStore, word: StudyWord): Generator<SpeechStep> {
+  const rate = selectSettings(store.getState()).speechRate;
+  for (let count = 0; count < selectListeningOptions(store.getState()).repeatCount; count += 1) {
+    yield {
       utterance: { text: getSpokenText(word), language: 'ja-JP', rate },
       silenceAfterMs: MEANING_DELAY_MS,
-    },
-    {
+    };
+    yield {
       utterance: { text: getSpokenMeaning(word), language: 'zh-CN', rate },
-      silenceAfterMs: gapSeconds * SECOND_MS,
-    },
-  ];
-  return Array.from({ length: repeatCount }, () => reading).flat();
+      silenceAfterMs: selectListeningOptions(store.getState()).gapSeconds * SECOND_MS,
+    };
+  }
 }
 
 /** Resolves after `durationMs`, or as soon as `signal` aborts. */
@@ -72,7 +70,7 @@ async function playWord(
   signal: AbortSignal,
 ): Promise<void> {
   signal.addEventListener('abort', () => services.speech.stop());
-  for (const { utterance, silenceAfterMs } of buildSpeechSteps(store.getState(), word)) {
+  for (const { utterance, silenceAfterMs } of generateSteps(store, word)) {
     const outcome = utterance.text === '' ? 'finished' : await services.speech.speak(utterance);
     if (signal.aborted) {
       return;
