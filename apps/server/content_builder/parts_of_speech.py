@@ -47,15 +47,19 @@ def get_main_terms(tags: Sequence[str]) -> list[str]:
     return _convert_tags(tags, _MAIN_TERMS_BY_TAG_PREFIX)
 
 
-def format_part_of_speech(tags: Sequence[str], is_nominal: bool) -> str:
+def format_part_of_speech(
+    tags: Sequence[str], *, is_nominal: bool = False, is_plain_noun: bool = False
+) -> str:
     """Return at most two terms, such as 名词·三类动词 or 一类动词·他动; "" if no tag has one.
 
-    JMdict tags temporal nouns (夏, 今日) as adverbs too. Classrooms do not, so that term is
-    removed when `is_nominal` says that UniDic classes the word as a noun.
+    JMdict also tags nouns as adverbs (夏) and as する verbs (笑顔) where classrooms do not.
+    UniDic's classes `is_nominal` and `is_plain_noun` remove those two terms.
     """
     terms = get_main_terms(tags) or _convert_tags(tags, _MINOR_TERMS_BY_TAG_PREFIX)
     if is_nominal and NOUN in terms and ADVERB in terms:
         terms.remove(ADVERB)
+    if is_plain_noun and NOUN in terms and IRREGULAR_VERB in terms:
+        terms.remove(IRREGULAR_VERB)
     transitivity = _convert_tags(tags, _TRANSITIVITY_BY_TAG)
     if terms and len(transitivity) == 1:
         terms += transitivity

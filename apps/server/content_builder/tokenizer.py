@@ -16,7 +16,10 @@ _EVERYDAY_READINGS = {"私": "わたし", "明日": "あした", "日本": "に�
 
 @dataclass(frozen=True, slots=True)
 class Token:
-    """A token as written (`surface`) and in dictionary form (`base`). Readings are hiragana."""
+    """A token as written (`surface`) and in dictionary form (`base`). Readings are hiragana.
+
+    `is_plain_noun` marks a noun that is not also a する verb, an adjective or an adverb.
+    """
 
     surface: str
     surface_reading: str
@@ -24,6 +27,7 @@ class Token:
     base_reading: str
     lemma: str
     is_nominal: bool
+    is_plain_noun: bool
     is_function_word: bool
     can_be_auxiliary: bool
 
@@ -64,6 +68,7 @@ def _convert_node(node: UnidicNode) -> Token:
         # A lemma can have a qualifier: バス-bus, 差す-他動詞.
         lemma=(feature.lemma or node.surface).split("-")[0],
         is_nominal=feature.pos1 in _NOMINAL_CLASSES,
+        is_plain_noun=feature.pos2 == "普通名詞" and feature.pos3 == "一般",
         is_function_word=feature.pos1 in {"助詞", "助動詞"},
         can_be_auxiliary=feature.pos2 == "非自立可能",
     )

@@ -47,8 +47,12 @@ class Vocabulary:
         glosses = self.select_glosses(lexeme)
         kanji = self._select_spelling(lexeme)
         written_form = kanji or lexeme.kana
-        is_nominal = all(token.is_nominal for token in tokenize_sentence(written_form))
-        part_of_speech = format_part_of_speech(lexeme.entry.tags, is_nominal)
+        tokens = tokenize_sentence(written_form)
+        part_of_speech = format_part_of_speech(
+            lexeme.entry.tags,
+            is_nominal=all(token.is_nominal for token in tokens),
+            is_plain_noun=tokens[-1].is_plain_noun,
+        )
         if not glosses or not part_of_speech:
             return None
         example = self._select_example(lexeme, written_form, glosses)

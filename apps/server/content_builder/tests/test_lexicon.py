@@ -91,10 +91,14 @@ def test_obscure_reading_is_standardized():
     ],
 )
 def test_part_of_speech_uses_classroom_terms(tags, is_nominal, expected):
-    assert format_part_of_speech(tags, is_nominal) == expected
+    assert format_part_of_speech(tags, is_nominal=is_nominal) == expected
+
+
+def test_plain_noun_is_not_a_verb():
+    assert format_part_of_speech([NOUN_TAG, SURU_NOUN_TAG], is_plain_noun=True) == "名词"
 
 
 def test_tags_of_the_installed_jmdict_map_to_classroom_terms():
     entry = next(entry for entry in load_entries() if "食べる" in entry.spellings)
 
-    assert format_part_of_speech(entry.tags, is_nominal=False) == "二类动词·他动"
+    assert format_part_of_speech(entry.tags) == "二类动词·他动"
