@@ -5,9 +5,9 @@ from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Literal
 
+from content import japanese
 from content_builder.glosses import normalize_gloss
 from content_builder.records import Definition
-from content_builder.text import convert_kanji_to_simplified
 
 DictionaryName = Literal["tufs", "wiktionary", "krdict"]
 
@@ -44,7 +44,7 @@ def rank_candidates(
         for gloss, weight in weights.items():
             relative_weight = weight / max(weights.values())
             scores[gloss].append(_DICTIONARY_WEIGHTS[dictionary_name] * relative_weight)
-    cognate = convert_kanji_to_simplified(headword)
+    cognate = japanese.convert_to_simplified(headword)
     candidates = [
         Candidate(
             # A note such as （才能等） narrows a gloss, so a variant without one is preferred.

@@ -6,6 +6,7 @@ from itertools import islice
 from random import Random
 from typing import Literal, NamedTuple, TypedDict
 
+from content import japanese
 from content_builder.distractors import (
     find_meaning_distractors,
     find_reading_distractors,
@@ -14,7 +15,7 @@ from content_builder.distractors import (
 from content_builder.glosses import normalize_gloss
 from content_builder.lexicon import Lexicon
 from content_builder.records import Word
-from content_builder.text import compute_digest, convert_kanji_to_simplified
+from content_builder.text import compute_digest
 from content_builder.vocabulary import GLOSS_SEPARATOR
 
 PAPERS_PER_LEVEL = 3
@@ -143,7 +144,7 @@ def _build_section(
 def _is_suitable(word: Word, question_type: QuestionType) -> bool:
     if question_type == "meaning":
         # A Chinese reader matches 警察 with 警察 without knowing Japanese.
-        return convert_kanji_to_simplified(word.written_form) not in word.meaning_zh
+        return japanese.convert_to_simplified(word.written_form) not in word.meaning_zh
     return word.kanji is not None and re.fullmatch("[ぁ-ゖ]{2,}", word.kana) is not None
 
 

@@ -16,7 +16,6 @@ _PUNCTUATION_PATTERN = re.compile(r"\s*([?!]|,(?!\d)|(?<!\.)\.$)\s*")
 _FULL_WIDTH_MARKS = {"?": "？", "!": "！", ",": "，", ".": "。"}
 _PRONOUN_VARIANTS = str.maketrans("妳牠", "你它")
 _TRADITIONAL_CONVERTER = OpenCC("t2s")
-_KANJI_CONVERTER = OpenCC("jp2t")
 _TAIWAN_CONVERTER = OpenCC("tw2s")
 
 
@@ -54,11 +53,6 @@ def convert_traditional(text: str) -> str:
 def convert_to_simplified(text: str) -> str:
     """Convert text of either script. tw2s would corrupt Simplified input (显著 → 显着)."""
     return text if _TRADITIONAL_CONVERTER.convert(text) == text else convert_traditional(text)
-
-
-def convert_kanji_to_simplified(text: str) -> str:
-    """Return the Chinese spelling of a Japanese word, for comparison with its glosses."""
-    return str(_TRADITIONAL_CONVERTER.convert(_KANJI_CONVERTER.convert(text)))
 
 
 def is_simplified(text: str) -> bool:
