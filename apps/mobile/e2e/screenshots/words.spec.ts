@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+
+import { test } from '../support/screenshotTest';
+
+const WORD_LIST = `推し，おし，最支持的偶像或角色；本命
+木漏れ日，こもれび，从树叶间洒下的阳光，第 3 集的台词
+コンビニ，便利店
+締め切り，しめきり，截止日期
+居酒屋，いざかや，日式小酒馆
+バイト，兼职；打工
+花見，はなみ，赏樱`;
+
+const SPREADSHEET = `第 12 课生词
+序号\t单词\t读音\t词性\t中文
+1\t約束\tやくそく\t名词\t约定；承诺
+2\t経験\tkeiken\t名词\t经验
+3\t届ける\tとどける\t动词\t送到
+4\t景色\tけしき\t名词\t
+5\tコーヒー\t\t名词\t咖啡
+6\t約束\tやくそく\t名词\t约定`;
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function fillField(page: Page, name: string, text: string): Promise<void> {
+  return page.getByRole('textbox', { name }).fill(text);
+}
+
+async function previewText(page: Page, text: string): Promise<void> {
+  await fillField(page, '粘贴单词', text);
+  await pressButton(page, '预览');
+}
+
+test('custom word form', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await pressButton(page, '我的单词');
+  await captureScreen('words-empty');
+  await pressButton(page, '添加单词');
+  await captureScreen('words-form');
+  await fillField(page, '假名', 'sakura');
+  await pressButton(page, '保存');
+  await captureScreen('words-form-errors');
+  await pressButton(page, '转换为 さくら');
+  await fillField(page, '释义', '樱花');
+  await pressButton(page, '返回');
+  await captureScreen('words-form-discard');
+  await pressButton(page, '继续编辑');
+  await pressButton(page, '保存并继续');
+  await captureScreen('words-form-continued');
+});
+
+test('custom word list', async ({ page, openApp, captureScreen }) => {
+  await openApp({ settings: { activeBookId: 'jlpt-n5' } });
+  await pressButton(page, '我的单词');
+  await pressButton(page, '批量导入');
+  await previewText(page, WORD_LIST);
+  await captureScreen('import-no-header');
+  await pressButton(page, '导入 7 个单词');
+  await captureScreen('import-done');
+  await page.getByText('已导入').waitFor({ state: 'hidden' });
+  await pressButton(page, '返回');
+  await pressButton(page, /开始学习/);
+  for (const label of [/^认识/, /^模糊/, /^认识/]) {
+    await page.getByRole('button', { name: label }).click({ delay: 300 });
+  }
+  await pressButton(page, '关闭');
+  await pressButton(page, '关闭');
+  await pressButton(page, /我的单词/);
+  await captureScreen('words-list');
+  await pressButton(page, /木漏れ日/);
+  await pressButton(page, '编辑');
+  await captureScreen('words-edit');
+  await pressButton(page, '删除单词');
+  await captureScreen('words-delete');
+});
+
+test('import', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await pressButton(page, '我的单词');
+  await pressButton(page, '批量导入');
+  await captureScreen('import-paste');
+  await previewText(page, '桜，さくら，樱花\n約束，やくそく，"约定\n経験，けいけん，经验');
+  await captureScreen('import-error');
+  await previewText(page, SPREADSHEET);
+  await captureScreen('import-preview');
+  await pressButton(page, /^笔记/);
+  await captureScreen('import-columns');
+  await pressButton(page, '收起');
+  await pressButton(page, '返回修改');
+  await previewText(page, '約束，约定\n経験，经验');
+  await captureScreen('import-none-valid');
+});

@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { JapaneseText } from '../../components/JapaneseText';
+import { Typography } from '../../components/Typography';
+import type { WordContent } from '../../domain/customWord';
+import { getHeadword } from '../../domain/studyWord';
+import type { PreviewRow } from '../../store/words/importPreview';
+
+export function ImportRow({ row }: { row: PreviewRow }): ReactElement {
+  return (
+    <View accessible className="min-h-16 flex-row items-center gap-3 py-2">
+      <Typography variant="caption" color="muted" isTabular className="min-w-5 text-center">
+        {row.lineNumber}
+      </Typography>
+      {row.status === 'invalid' ? (
+        <>
+          <View className="flex-1 gap-0.5">
+            <Typography numberOfLines={2}>{row.cells.filter(Boolean).join(' | ')}</Typography>
+            <Typography variant="caption" color="danger">
+              {row.reason}
+            </Typography>
+          </View>
+          <Icon source={CircleAlert} size={20} color="danger" />
+        </>
+      ) : (
+        <ParsedWord word={row.word} isSkipped={row.status === 'duplicate'} />
+      )}
+      {row.status === 'duplicate' && <Badge label={row.reason} />}
+    </View>
+  );
+}
+
+function ParsedWord({ word, isSkipped }: { word: WordContent; isSkipped: boolean }): ReactElement {
+  return (
+    <View className="flex-1">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <JapaneseText
+          variant="title"
+          color={isSkipped ? 'muted' : 'foreground'}
+          className="max-w-full"
+        >
+          {getHeadword(word)}
+        </JapaneseText>
+        {word.kanji !== null && (
+          <JapaneseText variant="caption" color="muted" className="max-w-full">
+            {word.kana}
+          </JapaneseText>
+        )}
+      </View>
+      <Typography color={isSkipped ? 'muted' : 'secondary'} numberOfLines={2}>
+        {word.meaningZh}
+      </Typography>
+      {word.note !== null && (
+        <Typography variant="caption" color="muted" numberOfLines={1}>
+          {`笔记：${word.note}`}
+        </Typography>
+      )}
+    </View>
+  );
+}
