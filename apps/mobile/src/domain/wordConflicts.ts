@@ -1,0 +1,50 @@
+import { normalizeKana } from './kana';
+import { getGloss, getHeadword, splitSenses, type StudyWord } from './studyWord';
+
+/** The senses without notation or an adjectival suffix, so that 新的 equals 新. */
+export function listSenseKeys(word: StudyWord): string[] {
+  const keys = splitSenses(word)
+    .flatMap((sense) => sense.split(/[/／]/))
+    .map((sense) => sense.replace(/[\s…~～“”？?]/g, '').replace(/(.)的$/, '$1'))
+    .filter((key) => key !== '');
+  return keys.length > 0 ? keys : [getGloss(word)];
+}
+
+export function hasSharedSense(first: StudyWord, second: StudyWord): boolean {
+  const firstKeys = listSenseKeys(first);
+  return listSenseKeys(second).some((key) => firstKeys.includes(key));
+}
+
+/** A grammar pattern lists its variants with slashes, and can carry a label in brackets. */
+function listForms(text: string): string[] {
+  return normalizeKana(text)
+    .replace(/\[[^\]]*\]|\([^)]*\)|[,、]/g, '')
+    .split('/');
+}
+
+/** Also true for かく and 書く: a headword in kana can be read as either word. */
+function isWrittenLike(word: StudyWord, otherWord: StudyWord): boolean {
+  const otherForms = [getHeadword(otherWord), otherWord.kana].flatMap(listForms);
+  return listForms(getHeadword(word)).some((form) => otherForms.includes(form));
+}
+
+/** Two words in conflict would give one question or grid two right answers. */
+export function hasConflict(first: StudyWord, second: StudyWord): boolean {
+  return (
+    hasSharedSense(first, second) || isWrittenLike(first, second) || isWrittenLike(second, first)
+  );
+}
+
+/** Up to `count` of `candidates`, in order, skipping each that conflicts with an earlier one. */
+export function takeCompatibleWords(candidates: StudyWord[], count: number): StudyWord[] {
+  const words: StudyWord[] = [];
+  for (const candidate of candidates) {
+    if (words.length === count) {
+      break;
+    }
+    if (!words.some((word) => hasConflict(word, candidate))) {
+      words.push(candidate);
+    }
+  }
+  return words;
+}
