@@ -3,7 +3,12 @@ import { shuffleItems } from './random';
 import { checkSpelling, isSpellable } from './spelling';
 import { getGloss, type StudyWord } from './studyWord';
 import { SECOND_MS } from './time';
-import { hasSharedSense, listSenseKeys, takeCompatibleWords } from './wordConflicts';
+import {
+  hasOverlappingSense,
+  hasSharedSense,
+  listSenseKeys,
+  takeCompatibleWords,
+} from './wordConflicts';
 
 export const MATCHING_PAIR_COUNT = 6;
 export const CHALLENGE_DURATION_MS = 60 * SECOND_MS;
@@ -14,6 +19,9 @@ const MAX_CHOICE_TEXT_LENGTH = 16;
 
 /** The server rejects a higher score. */
 const MAX_CHALLENGE_SCORE = 150;
+
+/** Exceeds `OPTION_COUNT`, so that near-synonyms can be left out. */
+const COMPATIBLE_CANDIDATE_COUNT = 8;
 
 /** Bounds the work per question, whatever the size of the pool. */
 const MAX_DISTRACTOR_CANDIDATE_COUNT = 300;
@@ -80,7 +88,8 @@ function rankDistractors(
 ): StudyWord[] {
   const wordClass = getWordClass(word);
   const shuffled = shuffleItems(candidates.slice(0, MAX_DISTRACTOR_CANDIDATE_COUNT), getRandom);
-  return shuffled.filter((candidate) => getWordClass(candidate) === wordClass).concat(shuffled);
+  const sameClassWords = shuffled.filter((candidate) => getWordClass(candidate) === wordClass);
+  return [...new Set([...sameClassWords, ...shuffled])];
 }
 
 /** Asks the pool, then its padding, and only then repeats them. */
@@ -99,7 +108,14 @@ export function buildChallengeQuestion(
     ...rankDistractors(word, learnedWords, getRandom),
     ...rankDistractors(word, bookWords, getRandom),
   ];
-  return { word, options: shuffleItems(takeCompatibleWords(candidates, OPTION_COUNT), getRandom) };
+  const distractors = takeCompatibleWords(candidates, COMPATIBLE_CANDIDATE_COUNT).slice(1);
+  const nearSynonyms = distractors.filter((distractor) => hasOverlappingSense(word, distractor));
+  const options = [
+    word,
+    ...distractors.filter((distractor) => !nearSynonyms.includes(distractor)),
+    ...nearSynonyms,
+  ];
+  return { word, options: shuffleItems(options.slice(0, OPTION_COUNT), getRandom) };
 }
 
 export function calculateChallengeScore(correctCount: number): number {

@@ -13,6 +13,9 @@ const MAX_COMPARED_LENGTH = 60;
 /** An answer with more edits is another word, not a misreading. */
 const MAX_DIAGNOSED_EDIT_COUNT = 2;
 
+/** What Hepburn makes of an `nn` that was typed for ん alone, as in honn and kinnyoubi. */
+const KEYBOARD_NN_PATTERN = /んん|んに[ゃゅょ]/;
+
 export interface SpellingResult {
   isCorrect: boolean;
   /** The input in hiragana. */
@@ -44,7 +47,7 @@ function normalizeInput(input: string): string {
 /** The likeliest reading of `input`. It ignores the answer, so that the preview gives no hint. */
 export function previewKana(input: string): string {
   const readings = listKanaReadings(normalizeInput(input));
-  return readings.find((reading) => !reading.includes('んん')) ?? readings.at(-1) ?? '';
+  return readings.find((reading) => !KEYBOARD_NN_PATTERN.test(reading)) ?? readings.at(-1) ?? '';
 }
 
 /** True when ん has merged with the next kana, as in きにょうび from kinyoubi. */

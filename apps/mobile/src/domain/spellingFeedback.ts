@@ -50,7 +50,7 @@ export function describeMisspelling(result: SpellingResult): { title: string; me
   return {
     title: errors.length === 0 ? '差一个假名' : `差一点：${errorNames}`,
     message: hasMergedNasal(typedKana, expectedKana)
-      ? 'ん 单独占一拍，罗马字要输入 nn'
+      ? "ん 单独占一拍，罗马字写作 n'"
       : edits.map((edit) => describeEdit(edit, expectedKana)).join('\n'),
   };
 }

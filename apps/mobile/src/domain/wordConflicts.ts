@@ -15,6 +15,14 @@ export function hasSharedSense(first: StudyWord, second: StudyWord): boolean {
   return listSenseKeys(second).some((key) => firstKeys.includes(key));
 }
 
+/** True when one sense contains another. Such words can be near-synonyms: 彻底放弃 and 放弃. */
+export function hasOverlappingSense(first: StudyWord, second: StudyWord): boolean {
+  const firstKeys = listSenseKeys(first);
+  return listSenseKeys(second).some((key) =>
+    firstKeys.some((firstKey) => firstKey.includes(key) || key.includes(firstKey)),
+  );
+}
+
 /** A grammar pattern lists its variants with slashes, and can carry a label in brackets. */
 function listForms(text: string): string[] {
   return normalizeKana(text)

@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { CircularProgress } from '../../components/CircularProgress';
 import { Metric, MetricPanel } from '../../components/Metric';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
-import { StatusView } from '../../components/StatusView';
 import { TopBar } from '../../components/TopBar';
+import { Typography } from '../../components/Typography';
+import { formatCount } from '../../domain/formatting';
 import { CHALLENGE_DURATION_MS } from '../../domain/practiceQuestions';
 import { SECOND_MS } from '../../domain/time';
+import { useAppSelector } from '../../store/hooks';
+import { selectChallengeScores } from '../../store/records/recordSelectors';
+import { useIsCompact } from './useIsCompact';
 import { type PracticeSession, useCanStartRound } from './usePracticeSession';
 
 interface ChallengeIntroProps {
@@ -19,21 +24,37 @@ interface ChallengeIntroProps {
 
 export function ChallengeIntro({ session, bestScore, onStart }: ChallengeIntroProps): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
+  const roundCount = useAppSelector(selectChallengeScores).length;
   const canStartRound = useCanStartRound(session);
   return (
     <>
       <TopBar title="限时挑战" onClose={navigation.goBack} />
       <ScreenBody>
-        <StatusView
-          icon={Zap}
-          tone="primary"
-          title="看单词，选出正确的释义"
-          message={'答错不扣分，会加入错词本\n开始后计时不会暂停'}
-        />
+        <View className="grow items-center justify-center gap-6">
+          <CircularProgress size={isCompact ? 150 : 208} progress={1}>
+            <View accessible className="items-center">
+              <Typography variant="headword" isTabular allowFontScaling={false}>
+                {CHALLENGE_DURATION_MS / SECOND_MS}
+              </Typography>
+              <Typography color="muted" className="-mt-2">
+                秒
+              </Typography>
+            </View>
+          </CircularProgress>
+          <View className="gap-1">
+            <Typography variant="title" className="text-center">
+              看单词，选出正确的释义
+            </Typography>
+            <Typography color="secondary" className="text-center">
+              {'答错不扣分，会加入错词本\n开始后计时不会暂停'}
+            </Typography>
+          </View>
+        </View>
         <MetricPanel>
-          <Metric label="限时" value={CHALLENGE_DURATION_MS / SECOND_MS} unit="秒" />
-          <Metric label="答对一题" value="+1" unit="分" />
           <Metric label="最高分" value={bestScore} unit="分" />
+          <Metric label="已挑战" value={formatCount(roundCount)} unit="次" />
+          <Metric label="答对一题" value="+1" unit="分" />
         </MetricPanel>
       </ScreenBody>
       <ScreenFooter>

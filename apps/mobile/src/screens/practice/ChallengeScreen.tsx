@@ -22,9 +22,12 @@ function describeScore(score: number, previousBestScore: number): string {
   if (score === previousBestScore) {
     return '追平了最高分';
   }
-  return score > previousBestScore
-    ? '刷新了最高分'
-    : `离最高分还差 ${previousBestScore - score} 分`;
+  if (score < previousBestScore) {
+    return `离最高分还差 ${previousBestScore - score} 分`;
+  }
+  return previousBestScore === 0
+    ? '下一轮试试超过它'
+    : `比原纪录高 ${score - previousBestScore} 分`;
 }
 
 export function ChallengeScreen({

@@ -23,10 +23,10 @@ const STATUS_STYLES: Record<ChoiceStatus, { classes: string; color: ColorRole; s
   wrong: { classes: 'border-danger bg-danger-tint', color: 'danger', suffix: '，错误' },
 };
 
-/** Text shrinks within `min` and `max` to fit `lineCount` lines; longer text adds lines. */
-const TEXT_FITS = {
-  word: { lineCount: 1, min: 14, max: 22 },
-  meaning: { lineCount: 2, min: 13, max: 17 },
+/** Text shrinks from `max` to stay on one line, wraps at `wrapped`, then shrinks to `min`. */
+const FONT_SIZES = {
+  word: { max: 22, wrapped: 16, min: 14 },
+  meaning: { max: 19, wrapped: 15, min: 13 },
 };
 
 /** Half of the gap between the columns, plus a card's padding and border. */
@@ -37,9 +37,13 @@ const FLASH_OPACITY = 0.45;
 
 /** The one font size of a question's cards, so that size never hints at the answer. */
 export function useChoiceFontSize(kind: ChoiceKind, texts: string[]): number {
-  const { lineCount, ...range } = TEXT_FITS[kind];
+  const { max, wrapped, min } = FONT_SIZES[kind];
   const lineWidth = useWindowDimensions().width / 2 - GUTTER - TEXT_INSET;
-  return Math.min(...texts.map((text) => fitFontSize(text, lineWidth * lineCount, range)));
+  const fontSizes = texts.map((text) => {
+    const twoLineFontSize = fitFontSize(text, 2 * lineWidth, { min, max: wrapped });
+    return fitFontSize(text, lineWidth, { min: twoLineFontSize, max });
+  });
+  return Math.min(...fontSizes);
 }
 
 interface ChoiceCardProps {

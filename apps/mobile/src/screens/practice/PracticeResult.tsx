@@ -25,7 +25,7 @@ const MISSED_BADGE = <Badge label="答错" tone="danger" icon={X} />;
 function describeMisses(answerCount: number, missedWordCount: number): string {
   return missedWordCount === 0
     ? `${answerCount} 题全部答对`
-    : `${missedWordCount} 个词已加入错词本`;
+    : `${missedWordCount} 个词记在错词本里`;
 }
 
 interface PracticeResultProps {

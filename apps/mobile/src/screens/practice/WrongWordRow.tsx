@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -15,6 +15,9 @@ const REMOVE_ACTION = { name: 'remove', label: '从错词本移除' };
 
 /** A shorter swipe springs back. */
 const REMOVE_DISTANCE = 80;
+
+/** The word is removed when the row comes to rest, so the spring is lighter than the default. */
+const SPRING_OPTIONS = { mass: 0.3 };
 
 /** From this error count on, the badge is red. */
 const FREQUENT_ERROR_COUNT = 3;
@@ -36,10 +39,12 @@ export function WrongWordRow({ word, card }: StudyItem): ReactElement {
   const navigation = useNavigation();
   const removeWords = useWrongWordRemoval();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function removeWord(): void {
     // The list recycles this row for another word.
     swipeableRef.current?.reset();
+    setIsSwiping(false);
     removeWords([word]);
   }
 
@@ -48,7 +53,10 @@ export function WrongWordRow({ word, card }: StudyItem): ReactElement {
       ref={swipeableRef}
       rightThreshold={REMOVE_DISTANCE}
       renderRightActions={renderRemoveAction}
-      onSwipeableWillOpen={removeWord}
+      animationOptions={SPRING_OPTIONS}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableOpen={removeWord}
     >
       <View className="bg-page">
         <WordRow
@@ -63,7 +71,7 @@ export function WrongWordRow({ word, card }: StudyItem): ReactElement {
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === REMOVE_ACTION.name && removeWord()
           }
-          onPress={() => navigation.navigate('WordDetail', { wordId: word.id })}
+          onPress={() => !isSwiping && navigation.navigate('WordDetail', { wordId: word.id })}
         />
       </View>
     </Swipeable>
