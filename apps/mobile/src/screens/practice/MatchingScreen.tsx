@@ -73,7 +73,7 @@ function MatchingRound({ session }: { session: PracticeSession }): ReactElement 
             把单词和释义配成一对
           </Typography>
           {rows.map(({ word, meaning }) => (
-            <View key={word.id} className="min-h-14 grow flex-row gap-3">
+            <View key={word.id} className="max-h-40 min-h-14 grow flex-row gap-3">
               {renderCard('word', word)}
               {renderCard('meaning', meaning)}
             </View>

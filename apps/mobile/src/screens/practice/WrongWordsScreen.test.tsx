@@ -124,6 +124,14 @@ test('Spelling asks only the wrong words', async () => {
   expect(screen.getByText('0 / 2')).toBeOnTheScreen();
 });
 
+test('Listening plays only the wrong words', async () => {
+  await openWrongWords();
+
+  await pressSheetButton(/^随身听/);
+
+  expect(screen.getByText('1 / 2')).toBeOnTheScreen();
+});
+
 test('with too few learned words, the sheet links to a study session', async () => {
   await openWrongWords(3);
 
