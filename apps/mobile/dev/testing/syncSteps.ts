@@ -1,7 +1,9 @@
+import type { Card, SyncPull } from '../../src/api/generated/types.gen';
 import type { Grade } from '../../src/domain/scheduler';
 import type { StudyWord } from '../../src/domain/studyWord';
 import { startSession } from '../../src/store/account/accountThunks';
 import { createAppRuntime } from '../../src/store/createAppRuntime';
+import { selectCards } from '../../src/store/records/recordSelectors';
 import { recordAnswer, type RecordedAnswer } from '../../src/store/study/studyThunks';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { createInMemoryServer } from '../server/createInMemoryServer';
@@ -53,4 +55,12 @@ export function listSyncRequests({ services }: Device): string[] {
   return services.inMemoryServer.requests
     .filter(({ path }) => path.startsWith('/sync/'))
     .map(({ path }) => path.replace('/sync/', ''));
+}
+
+export function listCards({ store }: Device): Card[] {
+  return selectCards(store.getState());
+}
+
+export function getServerRecords({ services }: Pick<Device, 'services'>, email = EMAIL): SyncPull {
+  return services.inMemoryServer.getRecords(email);
 }

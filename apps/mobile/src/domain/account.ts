@@ -1,3 +1,8 @@
+import moment from 'moment';
+
+import { formatDate } from './formatting';
+import { countDaysBetween, MINUTE_MS, toLocalDate } from './time';
+
 export const LOGIN_CODE_LENGTH = 6;
 
 /** A Chinese keyboard can produce full-width letters, and 。 for the dot. */
@@ -18,4 +23,16 @@ export const MAX_NICKNAME_LENGTH = 20;
 /** An empty `nickname` gives the default that the leaderboard shows. */
 export function getDisplayName(nickname: string, userId: string): string {
   return nickname || `学员${userId.slice(0, 4).toUpperCase()}`;
+}
+
+export function formatSyncTime(syncedAtMs: number, nowMs: number): string {
+  if (nowMs - syncedAtMs < MINUTE_MS) {
+    return '刚刚';
+  }
+  const syncDate = toLocalDate(syncedAtMs);
+  const today = toLocalDate(nowMs);
+  const dayName = ['今天', '昨天'][countDaysBetween(syncDate, today)];
+  return dayName === undefined
+    ? formatDate(syncDate, today)
+    : `${dayName} ${moment(syncedAtMs).format('HH:mm')}`;
 }

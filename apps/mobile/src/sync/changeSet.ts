@@ -1,4 +1,4 @@
-import type { SyncPush, UserSettings } from '../api/generated/types.gen';
+import type { ChallengeScore, SyncPush, UserSettings } from '../api/generated/types.gen';
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -63,8 +63,14 @@ export function updateChanges(
   };
 }
 
+/** `at` is device time, and the server rejects a score from the future. */
+function limitScoreTime(score: ChallengeScore): ChallengeScore {
+  return score.at > score.updatedAt ? { ...score, at: score.updatedAt } : score;
+}
+
 export function buildPushBody(changes: ChangeSet): SyncPush {
   // JSON omits an undefined field.
   const { records, settings } = updateChanges(changes, { syncStatus: undefined });
-  return { ...records, settings: settings ?? undefined };
+  const challengeScores = records.challengeScores.map(limitScoreTime);
+  return { ...records, challengeScores, settings: settings ?? undefined };
 }

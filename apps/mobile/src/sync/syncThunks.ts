@@ -34,7 +34,8 @@ export function storeClockOffset(serverTime: string): AppThunk {
   };
 }
 
-export function retryRejectedChanges(): AppThunk {
+/** Unlike an automatic sync, this also sends the rejected records once more. */
+export function requestManualSync(): AppThunk {
   return (dispatch, getState) => {
     const rejectedChanges = selectRejectedChanges(getState());
     dispatch(storeChanges(updateChanges(rejectedChanges, { syncStatus: 'pending' })));

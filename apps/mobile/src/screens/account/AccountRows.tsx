@@ -10,9 +10,8 @@ import { selectOwner, selectSignOutReason, selectUser } from '../../store/accoun
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { selectPendingCount } from '../../sync/syncSelectors';
+import { SIGN_OUT_REASON_LABELS } from './SignedOutView';
 import { SyncRow } from './SyncRow';
-
-const SIGN_OUT_REASON_LABELS = { sessionExpired: '登录已过期', accountDeleted: '账号已删除' };
 
 export function AccountRows(): ReactElement {
   const navigation = useNavigation();

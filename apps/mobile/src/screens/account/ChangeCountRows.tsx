@@ -6,7 +6,7 @@ import { formatCount } from '../../domain/formatting';
 import { COLLECTION_NAMES } from '../../domain/records';
 import type { ChangeSet } from '../../sync/changeSet';
 
-export const RECORD_TYPE_LABELS: Record<RecordType, string> = {
+const RECORD_TYPE_LABELS: Record<RecordType, string> = {
   customWords: '我的单词',
   cards: '单词进度',
   studyLogs: '学习记录',
