@@ -1,6 +1,7 @@
 import type { FakeServices } from '../fakes/createFakeServices';
-import { advanceTime, pressButton, typeText } from './renderApp';
-import { EMAIL } from './syncSteps';
+import type { DeviceSetup } from './device';
+import { advanceTime, launchApp, pressButton, typeText } from './renderApp';
+import { createSignedInDevice, EMAIL } from './syncSteps';
 
 /** React Query reports each change of a mutation from a timer. */
 const MUTATION_DELAY_MS = 10;
@@ -8,6 +9,21 @@ const MUTATION_DELAY_MS = 10;
 export async function pressSubmitButton(name: string): Promise<void> {
   await pressButton(name);
   await advanceTime(MUTATION_DELAY_MS);
+}
+
+/** Launches the app and opens the SignIn screen from Settings. */
+export async function openSignIn(services: FakeServices): Promise<FakeServices> {
+  await launchApp(services);
+  await pressButton('设置');
+  await pressButton(/^(重新)?登录$/);
+  return services;
+}
+
+export async function openSignedInSettings(setup: DeviceSetup = {}): Promise<FakeServices> {
+  const { services } = await createSignedInDevice(setup);
+  await launchApp(services);
+  await pressButton('设置');
+  return services;
 }
 
 export async function submitEmail(email = EMAIL): Promise<void> {

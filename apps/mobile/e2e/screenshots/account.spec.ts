@@ -1,0 +1,128 @@
+import type { Page } from '@playwright/test';
+
+import { buildCard, buildCustomWord } from '../../dev/testing/builders';
+import { getBookWords, NOW_MS, test } from '../support/screenshotTest';
+
+async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    await page.getByRole('button', { name, exact: true }).click();
+  }
+}
+
+async function submitEmail(page: Page, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: '邮箱' }).fill(email);
+  await pressButtons(page, '获取验证码');
+}
+
+test('SignIn', async ({ page, openApp, captureScreen }) => {
+  const app = await openApp();
+  const codeInput = page.getByRole('textbox', { name: '验证码' });
+  await pressButtons(page, '设置');
+  await captureScreen('account-rows-signed-out');
+  await pressButtons(page, /^登录/);
+  await captureScreen('sign-in-email');
+  await submitEmail(page, 'xiaoye@kotoha');
+  await captureScreen('sign-in-email-invalid');
+
+  await submitEmail(page, 'xiaoye@kotoha.test');
+  await codeInput.fill('482');
+  await captureScreen('sign-in-code');
+  await codeInput.fill('000000');
+  await captureScreen('sign-in-code-wrong');
+
+  await app.evaluate(({ setTime }, timeMs) => setTime(timeMs), NOW_MS + 30_000);
+  await pressButtons(page, '更换邮箱', '获取验证码');
+  await captureScreen('sign-in-throttled');
+
+  await pressButtons(page, '输入已收到的验证码');
+  await app.advanceClock(20 * 60_000);
+  await codeInput.fill('000000');
+  await captureScreen('sign-in-code-expired');
+
+  await app.evaluate(({ server }) => server.setFaults({ latencyMs: 60_000 }));
+  await codeInput.fill('482913');
+  await captureScreen('sign-in-code-verifying');
+  await page.getByText('连接超时').waitFor();
+  await captureScreen('sign-in-code-timeout');
+});
+
+test('Account switch', async ({ page, openApp, captureScreen }) => {
+  const app = await openApp({
+    account: 'free',
+    historyDayCount: 3,
+    setUp: ({ server }) => server.setFaults({ errorStatus: 401, pathPattern: /sync/ }),
+  });
+  await pressButtons(page, '设置');
+  await captureScreen('account-rows-expired');
+
+  await pressButtons(page, /^重新登录/);
+  await submitEmail(page, 'xiaoye@kotoha.test');
+  const code = await app.evaluate(({ server }) => server.getLoginCode('xiaoye@kotoha.test'));
+  await page.getByRole('textbox', { name: '验证码' }).fill(code);
+  await captureScreen('sign-in-switch');
+});
+
+test('Account actions', async ({ page, openApp, captureScreen }) => {
+  const app = await openApp({ account: 'premium', settings: { nickname: '小叶' } });
+  await pressButtons(page, '设置');
+  await captureScreen('account-rows-signed-in');
+  await pressButtons(page, /^小叶/);
+  await captureScreen('account');
+
+  await app.evaluate(({ services }) => services.network.setOnline(false));
+  await pressButtons(page, /^昵称/);
+  await page.getByRole('textbox', { name: '昵称' }).fill('每天背二十个单词的小叶同学今年一定过N1');
+  await captureScreen('account-nickname');
+  await pressButtons(page, '保存', '退出登录');
+  await captureScreen('account-sign-out');
+
+  await pressButtons(page, '取消', '删除账号');
+  await captureScreen('account-delete');
+  await pressButtons(page, '永久删除');
+  await captureScreen('account-delete-failed');
+  await app.evaluate(({ services }) => services.network.setOnline(true));
+  await pressButtons(page, '重试');
+  await captureScreen('account-deleted');
+});
+
+test('SyncStatus', async ({ page, openApp, captureScreen }) => {
+  const app = await openApp({
+    account: 'free',
+    historyDayCount: 3,
+    setUp: ({ server }) => server.setFaults({ errorStatus: 500, pathPattern: /sync/ }),
+  });
+  await pressButtons(page, '设置');
+  await captureScreen('account-rows-sync-failed');
+  await pressButtons(page, /^同步/);
+  await captureScreen('sync-failed');
+
+  await app.evaluate(({ server }) => server.setFaults({}));
+  await app.advanceClock(0);
+  await captureScreen('sync-done');
+
+  await app.evaluate(({ services }) => services.network.setOnline(false));
+  await app.advanceClock(30 * 60_000);
+  await captureScreen('sync-offline');
+
+  await app.evaluate(({ server, services }) => {
+    server.setFaults({ latencyMs: 60_000 });
+    services.network.setOnline(true);
+  });
+  await captureScreen('sync-running');
+});
+
+test('Rejected records', async ({ page, openApp, captureScreen }) => {
+  const invalidCards = getBookWords('jlpt-n5')
+    .slice(0, 2)
+    .map((word) => buildCard(word, { wrongCount: -1 }));
+  const app = await openApp({
+    account: 'free',
+    records: { cards: invalidCards, customWords: [buildCustomWord({ kanji: '桜', kana: 'sakura' })] },
+  });
+  await pressButtons(page, '设置', /^同步/);
+  await captureScreen('sync-rejected');
+
+  await app.evaluate(({ server }) => server.setFaults({ errorStatus: 401 }));
+  await pressButtons(page, '立即同步');
+  await captureScreen('sync-session-expired');
+});
