@@ -8,7 +8,7 @@ import {
   listSyncRequests,
   signInDevice,
 } from '../../dev/testing/syncSteps';
-import { HOUR_MS } from '../domain/time';
+import { HOUR_MS, MINUTE_MS } from '../domain/time';
 import { selectBookContent } from '../store/content/contentSlice';
 import { syncRequested } from '../store/sync/syncActivitySlice';
 import { calculateRetryDelayMs } from './backoff';
@@ -84,7 +84,7 @@ test('protocol 9: a sync starts on reconnect, without waiting for the retry dela
   const device = await launchDevice();
   device.services.network.setOnline(false);
   answerWord(device, cat, 'know');
-  await jest.advanceTimersByTimeAsync(HOUR_MS);
+  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
 
   device.services.network.setOnline(true);
   await jest.advanceTimersByTimeAsync(0);
