@@ -39,7 +39,7 @@ async function startProcess(device: Device, faults: Faults): Promise<AppProcess>
 
   function guardWrite(write: () => void): void {
     if (remainingWriteCount === 0) {
-      kill();
+      processNetwork.setOnline(false);
     } else {
       remainingWriteCount -= 1;
       write();

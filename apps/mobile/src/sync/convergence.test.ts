@@ -8,8 +8,8 @@ import { launchUnreliableDevice, type UnreliableDevice } from '../../dev/testing
 import { COLLECTION_NAMES, type CollectionRecord, getRecordId } from '../domain/records';
 import { convertCustomWord } from '../domain/studyWord';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
-import { listRecords } from '../store/records/collection';
-import { selectCards, selectCustomWords, selectStudyLogs } from '../store/records/recordSelectors';
+import { findRecord, listRecords } from '../store/records/collection';
+import { selectCards, selectStudyLogs } from '../store/records/recordSelectors';
 import { saveRecords } from '../store/records/recordThunks';
 import type { RootState } from '../store/rootReducer';
 import { saveSettings } from '../store/settings/settingsThunks';
@@ -39,8 +39,8 @@ function defineOperation<Input>(
   );
 }
 
-function hasCustomWord({ runtime }: UnreliableDevice, wordId: string) {
-  return selectCustomWords(runtime.store.getState()).some(({ id }) => id === wordId);
+function findCustomWord({ runtime }: UnreliableDevice, wordId: string) {
+  return findRecord(runtime.store.getState().records.customWords, wordId);
 }
 
 const grades = fc.constantFrom('know', 'vague', 'dontKnow');
@@ -54,16 +54,16 @@ const operations = [
     'answerCustomWord',
     anyCustomWord,
     (device, word) =>
-      hasCustomWord(device, word.id) && answerWord(device.runtime, convertCustomWord(word), 'know'),
+      findCustomWord(device, word.id)?.deleted === false && answerWord(device.runtime, convertCustomWord(word), 'know'),
   ),
   defineOperation('saveCustomWord', fc.tuple(anyCustomWord, fc.nat()), (device, [word, note]) =>
-    device.runtime.store.dispatch(saveRecords({ customWords: [{ ...word, note: `${note}` }] })),
+    !findCustomWord(device, word.id)?.deleted && device.runtime.store.dispatch(saveRecords({ customWords: [{ ...word, note: `${note}` }] })),
   ),
   defineOperation(
     'deleteCustomWord',
     anyCustomWord,
     (device, word) =>
-      hasCustomWord(device, word.id) && device.runtime.store.dispatch(deleteCustomWords([word])),
+      findCustomWord(device, word.id)?.deleted === false && device.runtime.store.dispatch(deleteCustomWords([word])),
   ),
   defineOperation('setGoal', fc.integer({ min: 5, max: 200 }), (device, dailyNewGoal) =>
     device.runtime.store.dispatch(saveSettings({ dailyNewGoal })),
