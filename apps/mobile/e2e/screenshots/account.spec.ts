@@ -46,7 +46,21 @@ test('SignIn', async ({ page, openApp, captureScreen }) => {
   await captureScreen('sign-in-code-timeout');
 });
 
-test('Account switch', async ({ page, openApp, captureScreen }) => {
+async function signInAsOtherLearner(page: Page, getCode: () => Promise<string>): Promise<void> {
+  await submitEmail(page, 'xiaoye@kotoha.test');
+  await page.getByRole('textbox', { name: '验证码' }).fill(await getCode());
+}
+
+test('Account switch with everything synced', async ({ page, openApp, captureScreen }) => {
+  const app = await openApp({ account: 'free' });
+  await pressButtons(page, '设置', /free@/, '退出登录', '退出', /^登录/);
+  await signInAsOtherLearner(page, () =>
+    app.evaluate(({ server }) => server.getLoginCode('xiaoye@kotoha.test')),
+  );
+  await captureScreen('sign-in-switch-synced');
+});
+
+test('Account switch with unsynced changes', async ({ page, openApp, captureScreen }) => {
   const app = await openApp({
     account: 'free',
     historyDayCount: 3,
@@ -56,9 +70,9 @@ test('Account switch', async ({ page, openApp, captureScreen }) => {
   await captureScreen('account-rows-expired');
 
   await pressButtons(page, /^重新登录/);
-  await submitEmail(page, 'xiaoye@kotoha.test');
-  const code = await app.evaluate(({ server }) => server.getLoginCode('xiaoye@kotoha.test'));
-  await page.getByRole('textbox', { name: '验证码' }).fill(code);
+  await signInAsOtherLearner(page, () =>
+    app.evaluate(({ server }) => server.getLoginCode('xiaoye@kotoha.test')),
+  );
   await captureScreen('sign-in-switch');
 });
 
@@ -117,7 +131,10 @@ test('Rejected records', async ({ page, openApp, captureScreen }) => {
     .map((word) => buildCard(word, { wrongCount: -1 }));
   const app = await openApp({
     account: 'free',
-    records: { cards: invalidCards, customWords: [buildCustomWord({ kanji: '桜', kana: 'sakura' })] },
+    records: {
+      cards: invalidCards,
+      customWords: [buildCustomWord({ kanji: '桜', kana: 'sakura' })],
+    },
   });
   await pressButtons(page, '设置', /^同步/);
   await captureScreen('sync-rejected');

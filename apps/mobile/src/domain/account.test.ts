@@ -9,14 +9,15 @@ test.each([
 });
 
 test.each([
-  ['', ''],
-  ['012', '012'],
-  ['123 456', '123456'],
-  ['１２３４５６', '123456'],
-  ['1234567', '123456'],
-  ['10 分钟内有效，验证码：654321', '654321'],
-])('extractLoginCode(%j) is %j', (text, expected) => {
-  expect(extractLoginCode(text)).toBe(expected);
+  ['012', '01', '012'],
+  ['0', '01', '0'],
+  ['1234567', '123456', '123456'],
+  ['123 456', '', '123456'],
+  ['１２３４５６', '', '123456'],
+  ['48123456', '48', '123456'],
+  ['10 分钟内有效，验证码：654321', '', '654321'],
+])('extractLoginCode(%j, %j) is %j', (text, previousCode, expected) => {
+  expect(extractLoginCode(text, previousCode)).toBe(expected);
 });
 
 test('an empty nickname gives the default name from the user id', () => {

@@ -10,11 +10,17 @@ export function normalizeEmail(text: string): string {
   return text.normalize('NFKC').replace(/。/g, '.').trim().toLowerCase();
 }
 
-/** Returns the digits typed so far, or the code inside a pasted message. */
-export function extractLoginCode(text: string): string {
-  const digitGroups: string[] = text.normalize('NFKC').match(/\d+/g) ?? [];
-  const pastedCode = digitGroups.find((digits) => digits.length === LOGIN_CODE_LENGTH);
-  return pastedCode ?? digitGroups.join('').slice(0, LOGIN_CODE_LENGTH);
+function listDigitGroups(text: string): string[] {
+  return text.normalize('NFKC').match(/\d+/g) ?? [];
+}
+
+/** Returns the digits typed so far. A pasted code, alone or in a message, replaces `previousCode`. */
+export function extractLoginCode(text: string, previousCode: string): string {
+  const insertedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
+  const pastedCode = listDigitGroups(insertedText).find(
+    ({ length }) => length === LOGIN_CODE_LENGTH,
+  );
+  return pastedCode ?? listDigitGroups(text).join('').slice(0, LOGIN_CODE_LENGTH);
 }
 
 /** Counted in code points, as on the server. */

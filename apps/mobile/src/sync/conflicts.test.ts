@@ -1,5 +1,10 @@
 import { buildCard, buildCustomWord, buildStudyLog } from '../../dev/testing/builders';
-import { type Device, getSampleWord, readStoredState, startFakeTime } from '../../dev/testing/device';
+import {
+  type Device,
+  getSampleWord,
+  readStoredState,
+  startFakeTime,
+} from '../../dev/testing/device';
 import {
   answerWord,
   createSyncedDevices,

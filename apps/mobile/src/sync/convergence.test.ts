@@ -54,16 +54,22 @@ const operations = [
     'answerCustomWord',
     anyCustomWord,
     (device, word) =>
-      findCustomWord(device, word.id)?.deleted === false && answerWord(device.runtime, convertCustomWord(word), 'know'),
+      findCustomWord(device, word.id)?.deleted === false &&
+      answerWord(device.runtime, convertCustomWord(word), 'know'),
   ),
-  defineOperation('saveCustomWord', fc.tuple(anyCustomWord, fc.nat()), (device, [word, note]) =>
-    !findCustomWord(device, word.id)?.deleted && device.runtime.store.dispatch(saveRecords({ customWords: [{ ...word, note: `${note}` }] })),
+  defineOperation(
+    'saveCustomWord',
+    fc.tuple(anyCustomWord, fc.nat()),
+    (device, [word, note]) =>
+      !findCustomWord(device, word.id)?.deleted &&
+      device.runtime.store.dispatch(saveRecords({ customWords: [{ ...word, note: `${note}` }] })),
   ),
   defineOperation(
     'deleteCustomWord',
     anyCustomWord,
     (device, word) =>
-      findCustomWord(device, word.id)?.deleted === false && device.runtime.store.dispatch(deleteCustomWords([word])),
+      findCustomWord(device, word.id)?.deleted === false &&
+      device.runtime.store.dispatch(deleteCustomWords([word])),
   ),
   defineOperation('setGoal', fc.integer({ min: 5, max: 200 }), (device, dailyNewGoal) =>
     device.runtime.store.dispatch(saveSettings({ dailyNewGoal })),
@@ -141,7 +147,9 @@ test(
       for (const { records, settings } of finalStates) {
         expect(settings).toMatchObject({ ...serverRecords.settings, syncStatus: 'synced' });
         for (const name of COLLECTION_NAMES) {
-          const expected = serverRecords[name].filter((record) => !('deleted' in record && record.deleted)).map((record) => ({ ...record, syncStatus: 'synced' }));
+          const expected = serverRecords[name]
+            .filter((record) => !('deleted' in record && record.deleted))
+            .map((record) => ({ ...record, syncStatus: 'synced' }));
           expect(indexRecords(listRecords<CollectionRecord>(records[name]))).toEqual(
             indexRecords(expected),
           );
@@ -168,7 +176,9 @@ test(
           ...selectCards(state).filter((card) => !card.isCustom),
           ...listRecords(state.records.customWords),
         ])
-        .filter((record) => record.updatedAt > (finalRecords[getRecordId(record)]?.updatedAt ?? ''));
+        .filter(
+          (record) => record.updatedAt > (finalRecords[getRecordId(record)]?.updatedAt ?? ''),
+        );
       expect(lostRecords).toEqual([]);
     });
     await fc.assert(property, RUN_OPTIONS);

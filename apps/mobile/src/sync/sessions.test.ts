@@ -1,5 +1,10 @@
 import { buildCard, buildWords } from '../../dev/testing/builders';
-import { createDevice, getSampleWord, readStoredState, startFakeTime } from '../../dev/testing/device';
+import {
+  createDevice,
+  getSampleWord,
+  readStoredState,
+  startFakeTime,
+} from '../../dev/testing/device';
 import {
   answerWord,
   createSignedInDevice,

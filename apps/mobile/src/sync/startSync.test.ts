@@ -140,6 +140,16 @@ test.each([
   expect(calculateRetryDelayMs(failureCount, random)).toBe(expectedMs);
 });
 
+test('an invalid response is reported once, however often it is retried', async () => {
+  const { api, services, store } = await launchDevice();
+  api.interceptors.response.use((response) => ({ ...response, data: {} }));
+
+  store.dispatch(syncRequested());
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(services.crashReporter.errors).toHaveLength(1);
+});
+
 test('a stopped task does not retry the sync that was in flight', async () => {
   const device = await launchDevice();
   device.services.inMemoryServer.setFaults({ latencyMs: 1000, dropsResponses: true });

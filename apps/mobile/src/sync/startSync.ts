@@ -1,3 +1,4 @@
+import { toRequestFailure } from '../api/errors';
 import { SECOND_MS } from '../domain/time';
 import type { Unsubscribe } from '../services/device';
 import { selectSessionId } from '../store/account/accountSlice';
@@ -11,6 +12,10 @@ import { synchronizeRecords } from './synchronizeRecords';
 import { selectPendingCount } from './syncSelectors';
 
 const DEBOUNCE_DELAY_MS = 2 * SECOND_MS;
+
+function isDefect(error: unknown): error is Error {
+  return ['invalid_response', 'unexpected'].includes(toRequestFailure(error).code);
+}
 
 /** Decides when a sync runs, and runs one at a time. */
 export function startSync({ store, services }: AppRuntime): Unsubscribe {
@@ -47,7 +52,10 @@ export function startSync({ store, services }: AppRuntime): Unsubscribe {
       await downloadBooks();
       failureCount = 0;
       debounceSync();
-    } catch {
+    } catch (error) {
+      if (failureCount === 0 && isDefect(error)) {
+        services.crashReporter.reportError(error);
+      }
       failureCount += 1;
       setTimer(requestSync, calculateRetryDelayMs(failureCount, services.getRandom()));
     }

@@ -29,7 +29,9 @@ test('acceptance 12: deleting the account rejects the old tokens and empties the
 
   expect(screen.getByRole('button', { name: /选择一本词书/ })).toBeOnTheScreen();
   expect(selectCards(await readStoredState(services))).toEqual([]);
-  await expect(refreshTokens(createApiClient(services.server), refreshToken)).rejects.toThrow('401');
+  await expect(refreshTokens(createApiClient(services.server), refreshToken)).rejects.toThrow(
+    '401',
+  );
 });
 
 test('a failed deletion is shown and clears nothing', async () => {

@@ -85,7 +85,10 @@ function ProfileHeader({ name, email }: { name: string; email: string }): ReactE
   const [initial] = name.toUpperCase();
   return (
     <View className="flex-row items-center gap-4">
-      <View aria-hidden className="size-16 items-center justify-center rounded-full bg-primary-tint">
+      <View
+        aria-hidden
+        className="size-16 items-center justify-center rounded-full bg-primary-tint"
+      >
         <Typography variant="display" color="primary" allowFontScaling={false}>
           {initial}
         </Typography>

@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import type { User } from '../../api/generated/types.gen';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/Rows';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Emphasis, Typography } from '../../components/Typography';
+import { Typography } from '../../components/Typography';
 import { formatCount } from '../../domain/formatting';
 import { selectOwner, selectSignOutReason } from '../../store/account/accountSlice';
 import { useAppStore } from '../../store/hooks';
@@ -43,11 +44,11 @@ export function AccountSwitchStep({
           <Typography role="heading" variant="display">
             要切换账号吗？
           </Typography>
-          <Typography color="secondary">
-            本机的记录属于原账号 <Emphasis color="foreground">{ownerEmail}</Emphasis>
-            。登录新账号 <Emphasis color="foreground">{newUser.email}</Emphasis>{' '}
-            前，需要先从本机清除。
-          </Typography>
+          <Typography color="secondary">需要先清除本机上原账号的记录</Typography>
+        </View>
+        <View className="gap-3 rounded-card bg-fill p-4">
+          <EmailLine label="原账号" email={ownerEmail} />
+          <EmailLine label="新账号" email={newUser.email} />
         </View>
         {isOwnerDeleted ? (
           <Notice
@@ -74,6 +75,17 @@ export function AccountSwitchStep({
   );
 }
 
+function EmailLine({ label, email }: { label: string; email?: string }): ReactElement {
+  return (
+    <View className="flex-row gap-3">
+      <Typography color="secondary">{label}</Typography>
+      <Typography weight="bold" className="flex-1">
+        {email}
+      </Typography>
+    </View>
+  );
+}
+
 function UnsyncedChanges({ changes }: { changes: ChangeSet }): ReactElement {
   const changeCount = countChanges(changes);
   if (changeCount === 0) {
@@ -92,10 +104,12 @@ function UnsyncedChanges({ changes }: { changes: ChangeSet }): ReactElement {
         icon={TriangleAlert}
         tone="danger"
         title={`${formatCount(changeCount)} 项更改还没有同步`}
-        message="清除后无法恢复。想保留的话，请先登录原账号完成同步"
+        message="想保留的话，请先登录原账号同步"
       />
-      <Section title="将会丢失">
-        <ChangeCountRows changes={changes} />
+      <Section title="将永久丢失">
+        <RowGroup>
+          <ChangeCountRows changes={changes} />
+        </RowGroup>
       </Section>
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { RecordType } from '../../api/generated/types.gen';
-import { MenuRow, RowGroup } from '../../components/Rows';
+import { MenuRow } from '../../components/Rows';
 import { formatCount } from '../../domain/formatting';
 import { COLLECTION_NAMES } from '../../domain/records';
 import type { ChangeSet } from '../../sync/changeSet';
@@ -20,7 +20,7 @@ const RECORD_TYPE_LABELS: Record<RecordType, string> = {
 export function ChangeCountRows({ changes }: { changes: ChangeSet }): ReactElement {
   const { records, settings } = changes;
   return (
-    <RowGroup>
+    <>
       {COLLECTION_NAMES.filter((name) => records[name].length > 0).map((name) => (
         <MenuRow
           key={name}
@@ -29,6 +29,6 @@ export function ChangeCountRows({ changes }: { changes: ChangeSet }): ReactEleme
         />
       ))}
       {settings !== null && <MenuRow title={RECORD_TYPE_LABELS.settings} value="1 项" />}
-    </RowGroup>
+    </>
   );
 }

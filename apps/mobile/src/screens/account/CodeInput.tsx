@@ -41,7 +41,8 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
         autoComplete="one-time-code"
         inputMode="numeric"
         caretHidden
-        onChangeText={(text) => onChange(extractLoginCode(text))}
+        selection={{ start: code.length, end: code.length }}
+        onChangeText={(text) => onChange(extractLoginCode(text, code))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         // iOS sends no touches to a view with an opacity of 0.01 or less.

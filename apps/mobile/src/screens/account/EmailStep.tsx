@@ -78,10 +78,10 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElemen
             onPress={() => onSent({ email, resendAtMs: 0 })}
           />
         )}
-        <View className="gap-3 pt-1">
+        <View className="gap-4 pt-3">
           {SYNC_FEATURES.map(({ icon, title, description }) => (
             <View key={title} className="flex-row items-center gap-3">
-              <IconTile icon={icon} />
+              <IconTile icon={icon} tone="primary" />
               <View className="flex-1">
                 <Typography variant="heading">{title}</Typography>
                 <Typography variant="caption" color="muted">

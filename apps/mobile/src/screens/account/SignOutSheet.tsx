@@ -24,7 +24,7 @@ export function SignOutSheet(sheetProps: SheetControlProps): ReactElement {
     <DecisionSheet
       {...sheetProps}
       title="要退出登录吗？"
-      message="学习记录会留在本机，可以继续学习，只是不再同步。"
+      message="学习记录会留在本机，只是不再同步。"
       confirmLabel="退出"
       onConfirm={confirmSignOut}
     >

@@ -1,9 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { completeSignIn, openSignedInSettings, openSignIn } from '../../../dev/testing/accountSteps';
+import {
+  completeSignIn,
+  openSignedInSettings,
+  openSignIn,
+} from '../../../dev/testing/accountSteps';
 import { buildCard, buildCustomWord } from '../../../dev/testing/builders';
-import { type DeviceSetup, getSampleWord, readStoredState, startFakeTime } from '../../../dev/testing/device';
+import {
+  type DeviceSetup,
+  getSampleWord,
+  readStoredState,
+  startFakeTime,
+} from '../../../dev/testing/device';
 import { advanceTime, launchApp, pressButton } from '../../../dev/testing/renderApp';
 import { gradeCard } from '../../../dev/testing/studySteps';
 import { createSignedInDevice } from '../../../dev/testing/syncSteps';

@@ -62,12 +62,12 @@ function SyncDetails(): ReactElement {
           </Section>
         )}
         <Typography variant="caption" color="muted">
-          每次作答都先存在本机，再自动同步。同一个单词在两台设备上都学过时，以较晚的一次为准。
+          每次作答都先存到本机，再自动同步。同一个单词在两台设备上都学过时，以较晚的一次为准。
         </Typography>
       </ScreenBody>
       <ScreenFooter>
         <Button
-          label={failureCode === null ? '立即同步' : '重试'}
+          label={isSyncing || failureCode === null ? '立即同步' : '重试'}
           isLoading={isSyncing}
           onPress={() => dispatch(requestManualSync())}
           className="flex-1"

@@ -33,7 +33,7 @@ export const selectSyncSummary = createSelector(
       };
     }
     if (failureCode === 'offline') {
-      const message = '记录已存在本机，联网后自动同步';
+      const message = '记录保存在本机，联网后自动同步';
       return { icon: CloudOff, tone: 'neutral', title: '等待联网', message };
     }
     if (failureCode !== null) {
