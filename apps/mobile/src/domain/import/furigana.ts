@@ -4,6 +4,9 @@ import { isPlainKana } from '../kana';
 /** A run of characters other than kana, then its reading in brackets. */
 const ANNOTATION_PATTERN = /[^ぁ-ゖァ-ヴー・[\]]{1,40}\[([^[\]]{1,40})\]/g;
 const WHOLE_WORD_PATTERN = /^([^[\]]{1,40})\[([^[\]]{1,40})\]$/;
+/** Word lists print the pitch accent after the reading, as in ねこ①. */
+const ACCENT_MARK_PATTERN = /[⓪①-⑨◎]/g;
+const MAX_CELL_LENGTH = 200;
 
 export interface Spelling {
   /** Empty for a word that is written in kana. */
@@ -24,7 +27,10 @@ export function isPlausibleSpelling({ kanji, kana }: Spelling): boolean {
 
 /** Reads たべもの, 食[た]べ 物[もの] and 食べ物[たべもの]. Null if `cell` has no complete reading. */
 export function parseSpelling(cell: string): Spelling | null {
-  const text = normalizeReading(cell);
+  if (cell.length > MAX_CELL_LENGTH) {
+    return null;
+  }
+  const text = normalizeReading(cell.replace(ACCENT_MARK_PATTERN, ''));
   if (!text.includes('[')) {
     return isPlainKana(text) ? { kanji: '', kana: text } : null;
   }

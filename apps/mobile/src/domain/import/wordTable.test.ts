@@ -95,6 +95,22 @@ describe('without a header', () => {
     expect(parseDrafts('ねこ,猫がいます。,猫')).toEqual(['/ねこ/猫/猫がいます。']);
   });
 
+  test('rows can mix both kinds of comma', () => {
+    expect(parseDrafts('猫,ねこ,猫\n犬,いぬ，狗\n鳥，とり，鸟')).toEqual([
+      '猫/ねこ/猫/',
+      '犬/いぬ/狗/',
+      '鳥/とり/鸟/',
+    ]);
+  });
+
+  test('the numbers of a list are removed', () => {
+    expect(parseDrafts('1. 猫，ねこ，猫\n2、犬，いぬ，狗')).toEqual(['猫/ねこ/猫/', '犬/いぬ/狗/']);
+  });
+
+  test('an unknown header does not affect the inference', () => {
+    expect(parseDrafts('Front\tBack\n犬[いぬ]\t狗')[1]).toBe('犬/いぬ/狗/');
+  });
+
   test('a row can omit its kanji cell', () => {
     expect(parseDrafts('パン，面包\n桜，さくら，樱花')).toEqual(['/パン/面包/', '桜/さくら/樱花/']);
   });

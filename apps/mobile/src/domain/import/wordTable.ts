@@ -3,6 +3,7 @@ import { type ColumnMapping, parseHeader } from './columns';
 import { hasReading, parseSpelling } from './furigana';
 import { inferMapping } from './inferMapping';
 import { readRows, type TableRow } from './rows';
+import { normalizeTypedRows } from './typedList';
 
 export const MAX_IMPORT_ROW_COUNT = 2000;
 const MAX_TEXT_LENGTH = 2_000_000;
@@ -35,25 +36,11 @@ function findHeaderIndex(rows: TableRow[]): number {
 }
 
 function isWordRow(cells: string[]): boolean {
-  return countValues(cells) > 1 && cells.some((cell) => hasReading(cell));
+  return countValues(cells) > 1 && cells.some(hasReading);
 }
 
 export function countValues(cells: string[]): number {
   return cells.filter((cell) => cell !== '').length;
-}
-
-/** A typed list omits the kanji cell of a word without kanji: `パン,面包` below `猫,ねこ,猫`. */
-function insertOmittedKanjiCells(rows: TableRow[]): TableRow[] {
-  const fullRows = rows.filter(({ cells }) => hasReading(cells[1]) && cells.length > 2);
-  if (fullRows.length === 0) {
-    return rows;
-  }
-  const fullCellCount = Math.min(...fullRows.map(({ cells }) => cells.length));
-  return rows.map((row) =>
-    row.cells.length === fullCellCount - 1 && hasReading(row.cells[0]) && !hasReading(row.cells[1])
-      ? { ...row, cells: ['', ...row.cells] }
-      : row,
-  );
 }
 
 function listColumns(rows: TableRow[]): WordTable['columns'] {
@@ -83,7 +70,7 @@ function buildTable(rows: TableRow[], headerCells: string[]): WordTable {
   const named = parseHeader(headerCells);
   const sampleRows = rows.slice(0, INFERENCE_ROW_COUNT).map(({ cells }) => cells);
   const inferred = inferMapping(
-    sampleRows.filter((cells) => countValues(cells) > 1),
+    sampleRows.some(isWordRow) ? sampleRows.filter(isWordRow) : sampleRows,
     columns.map(({ index }) => index),
   );
   return {
@@ -119,7 +106,7 @@ export function parseWordTable(text: string): WordTable | TableFailure {
   if (rows.every(({ cells }) => countValues(cells) === 1)) {
     return { code: 'singleColumn' };
   }
-  return buildTable(insertOmittedKanjiCells(rows), headerCells);
+  return buildTable(normalizeTypedRows(rows), headerCells);
 }
 
 /** True if an unquoted delimiter has split a value of the row. */

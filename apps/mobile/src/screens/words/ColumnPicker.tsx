@@ -33,12 +33,17 @@ export function ColumnPicker({ table, onChange }: ColumnPickerProps): ReactEleme
   const mappedIndexes = Object.values(table.mapping);
   const unusedColumns = table.columns.filter(({ index }) => !mappedIndexes.includes(index));
   return (
-    <Section title={table.hasHeader ? '已按表头对应各列' : '没有表头，请核对各列是否对应'}>
+    <Section title="对应的列">
       <View className="flex-row gap-2">
         {WORD_FIELDS.map((field) => (
           <FieldTile key={field} field={field} table={table} onChange={onChange} />
         ))}
       </View>
+      {!table.hasHeader && (
+        <Typography variant="caption" color="warning">
+          没有表头，各列是按内容推测的，请核对
+        </Typography>
+      )}
       {unusedColumns.length > 0 && (
         <Typography variant="caption" color="muted" numberOfLines={3}>
           {`不导入：${unusedColumns.map(describeColumn).join('、')}`}
