@@ -67,7 +67,7 @@ function KanaTile({ cell, script, isSelected, onPress }: KanaTileProps): ReactEl
       accessibilityLanguage="ja-JP"
       onPress={onPress}
       containerClassName="grow"
-      className={`min-h-[50px] flex-row flex-wrap content-center items-center justify-center gap-x-0.5 rounded-button border ${colorClasses}`}
+      className={`min-h-[50px] flex-row flex-wrap content-center items-center justify-evenly rounded-button border ${colorClasses}`}
     >
       <JapaneseText
         variant="display"

@@ -10,25 +10,28 @@ import type { WordContent } from '../../domain/customWord';
 import { getHeadword } from '../../domain/studyWord';
 import type { PreviewRow } from '../../store/words/importPreview';
 
+const ROW_CLASSES = 'min-h-16 flex-row items-center gap-3 py-2';
+
 export function ImportRow({ row }: { row: PreviewRow }): ReactElement {
+  if (row.status === 'invalid') {
+    return (
+      <View accessible className={ROW_CLASSES}>
+        <Icon source={CircleAlert} size={20} color="danger" />
+        <View className="flex-1 gap-0.5">
+          <Typography numberOfLines={2}>{row.cells.filter(Boolean).join('\u3000')}</Typography>
+          <Typography variant="caption" color="danger">
+            {`第 ${row.lineNumber} 行：${row.reason}`}
+          </Typography>
+        </View>
+      </View>
+    );
+  }
   return (
-    <View accessible className="min-h-16 flex-row items-center gap-3 py-2">
+    <View accessible className={ROW_CLASSES}>
       <Typography variant="caption" color="muted" isTabular className="min-w-5 text-center">
         {row.lineNumber}
       </Typography>
-      {row.status === 'invalid' ? (
-        <>
-          <View className="flex-1 gap-0.5">
-            <Typography numberOfLines={2}>{row.cells.filter(Boolean).join(' | ')}</Typography>
-            <Typography variant="caption" color="danger">
-              {row.reason}
-            </Typography>
-          </View>
-          <Icon source={CircleAlert} size={20} color="danger" />
-        </>
-      ) : (
-        <ParsedWord word={row.word} isSkipped={row.status === 'duplicate'} />
-      )}
+      <ParsedWord word={row.word} isSkipped={row.status === 'duplicate'} />
       {row.status === 'duplicate' && <Badge label={row.reason} />}
     </View>
   );

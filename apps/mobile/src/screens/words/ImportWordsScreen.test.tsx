@@ -32,7 +32,7 @@ test('the preview gives the reason for each skipped row', async () => {
   await previewText(MIXED_ROWS, setupWithWord);
 
   expect(screen.getByText('1 行有问题，1 行重复，不会导入')).toBeOnTheScreen();
-  expect(screen.getByText('假名只能包含平假名或片假名')).toBeOnTheScreen();
+  expect(screen.getByText('第 2 行：假名只能包含平假名或片假名')).toBeOnTheScreen();
   expect(screen.getByText('已添加过')).toBeOnTheScreen();
 });
 
