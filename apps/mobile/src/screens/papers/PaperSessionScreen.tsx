@@ -1,5 +1,48 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
 
-export function PaperSessionScreen(_props: StaticScreenProps<{ paperId: string }>): null {
-  return null;
+import { Screen } from '../../components/Screen';
+import { useAppSelector } from '../../store/hooks';
+import { selectAttempt, selectDraft } from '../../store/papers/paperSelectors';
+import { usePaperState } from '../../store/papers/usePaperState';
+import { RunningSection } from './RunningSection';
+import { SectionPause } from './SectionPause';
+import { UnavailablePaper } from './UnavailablePaper';
+import { useSectionExpiry } from './useSectionExpiry';
+
+/** Runs the existing draft of the paper, and is replaced by the result after submission. */
+export function PaperSessionScreen({
+  route,
+}: StaticScreenProps<{ paperId: string }>): ReactElement | null {
+  const { paperId } = route.params;
+  const navigation = useNavigation();
+  const paperState = usePaperState(paperId);
+  const draft = useAppSelector((state) => selectDraft(state, paperId));
+  const [attemptId] = useState(draft?.id);
+  const isSubmitted = useAppSelector(
+    (state) => attemptId !== undefined && selectAttempt(state, attemptId) !== undefined,
+  );
+  useSectionExpiry();
+
+  useEffect(() => {
+    if (isSubmitted) {
+      navigation.dispatch(StackActions.replace('PaperResult', { attemptId }));
+    }
+  }, [attemptId, isSubmitted, navigation]);
+
+  if (paperState.status !== 'ready') {
+    return <UnavailablePaper paperId={paperId} state={paperState} />;
+  }
+  if (draft === undefined) {
+    return null;
+  }
+  return (
+    <Screen>
+      {draft.sectionEndsAt === null ? (
+        <SectionPause paper={paperState.paper} draft={draft} />
+      ) : (
+        <RunningSection paper={paperState.paper} draft={draft} endsAt={draft.sectionEndsAt} />
+      )}
+    </Screen>
+  );
 }
