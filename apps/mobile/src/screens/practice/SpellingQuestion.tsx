@@ -83,7 +83,7 @@ export function SpellingQuestion({
             />
           </SpellingPrompt>
           {retryHint === null && ROMAJI_PATTERN.test(input) ? (
-            <JapaneseText variant="title" color="primary" className="text-center">
+            <JapaneseText variant="title" color="secondary" className="text-center">
               {typedKana}
             </JapaneseText>
           ) : (
@@ -92,7 +92,7 @@ export function SpellingQuestion({
               color={retryHint === null ? 'muted' : 'warning'}
               className="py-1 text-center"
             >
-              {retryHint ?? '输入假名或罗马字，长音 ー 用 - 输入'}
+              {retryHint ?? '输入假名或罗马字，「ー」用减号输入'}
             </Typography>
           )}
         </View>

@@ -13,7 +13,7 @@ import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import { VirtualList } from '../../components/VirtualList';
 import { formatCount } from '../../domain/formatting';
-import { MIN_WORD_COUNTS, type PracticeMode } from '../../domain/practicePool';
+import type { PracticeMode } from '../../domain/practicePool';
 import { useAppSelector } from '../../store/hooks';
 import { selectWrongItems } from '../../store/study/studySelectors';
 import { useWordExport } from '../words/useWordExport';
@@ -63,12 +63,12 @@ export function WrongWordsScreen(): ReactElement {
           <Section title={`共 ${formatCount(items.length)} 个词 · 向左滑动可以移除`} />
         }
       />
-      <PracticeFooter wordCount={items.length} />
+      <PracticeFooter />
     </Screen>
   );
 }
 
-function PracticeFooter({ wordCount }: { wordCount: number }): ReactElement {
+function PracticeFooter(): ReactElement {
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = (): void => setIsSheetVisible(false);
@@ -84,11 +84,11 @@ function PracticeFooter({ wordCount }: { wordCount: number }): ReactElement {
         <Button label="练习这些词" onPress={() => setIsSheetVisible(true)} className="flex-1" />
       </ScreenFooter>
       <Sheet title="选择练习方式" isVisible={isSheetVisible} onClose={closeSheet}>
-        {wordCount < MIN_WORD_COUNTS.Matching && (
-          <Typography color="secondary">错词不多，配对和挑战会用已学单词补足。</Typography>
-        )}
         <PoolNotice source="wrong" onNavigate={closeSheet} />
         <ModeGrid source="wrong" onSelect={openMode} />
+        <Typography variant="caption" color="muted" className="text-center">
+          错词不够时，配对和挑战会用已学单词补足
+        </Typography>
       </Sheet>
     </>
   );
