@@ -22,8 +22,7 @@ export function signInAsTestAccount(account: TestAccount): AppThunk<Promise<void
     const loginResponse = await api.post('/dev/login', { account });
     const session = zAuthSession.parse(loginResponse.data);
     await dispatch(startSession(session));
-    const headers = { Authorization: `Bearer ${session.accessToken}` };
-    const entitlementResponse = await api.get('/entitlement', { headers });
+    const entitlementResponse = await api.get('/entitlement');
     dispatch(entitlementReceived(zEntitlement.parse(entitlementResponse.data)));
   };
 }
