@@ -89,7 +89,7 @@ export function ImportPasteStep({
             <MenuRow
               icon={PenLine}
               title="备忘录"
-              description="各项之间用逗号分开，中英文逗号都可以。"
+              description="各项之间用逗号隔开。一个词有多个意思时，用分号隔开。"
             />
           </RowGroup>
         </Section>
