@@ -1,6 +1,3 @@
-// Date tests use literal local times; workers inherit the zone.
-process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Asia/Shanghai';
-
 const untranspiledPackages = [
   '@react-native(-community)?/.*',
   '@react-navigation/.*',
@@ -17,6 +14,7 @@ const untranspiledPackages = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/jest.environment.js',
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
   testTimeout: 60_000,
