@@ -37,19 +37,33 @@ export function formatWeekday(localDate: string): string {
   return `周${WEEKDAY_LABELS[moment(localDate).isoWeekday() - 1]}`;
 }
 
+/** Avoids moment, because each step of a drag on a chart formats every date of the month. */
+export function formatDateWithoutYear(localDate: string): string {
+  const [, month, day] = localDate.split('-').map(Number);
+  return `${month} 月 ${day} 日`;
+}
+
+export function formatShortDate(localDate: string): string {
+  return moment(localDate).format('M/D');
+}
+
+/** A week of an earlier year is written in digits, so that it fits on one line. */
+function formatWeek({ startDate, endDate }: Period, today: string): string {
+  const isCurrentYear = moment(startDate).isSame(today, 'year');
+  return [startDate, endDate]
+    .map((date) => (isCurrentYear ? formatDateWithoutYear(date) : moment(date).format('YYYY/M/D')))
+    .join(' – ');
+}
+
 export function formatPeriod(unit: PeriodUnit, localDate: string, today: string): string {
   switch (unit) {
-    case 'day':
-      return `${formatDate(localDate, today)} ${localDate === today ? '今天' : formatWeekday(localDate)}`;
-    case 'week': {
-      const { startDate, endDate } = getPeriod(unit, localDate);
-      return `${formatDate(startDate, today)} – ${formatDateWithoutYear(endDate)}`;
+    case 'day': {
+      const dayName = localDate === today ? '今天' : formatWeekday(localDate);
+      return `${formatDate(localDate, today)} ${dayName}`;
     }
+    case 'week':
+      return formatWeek(getPeriod(unit, localDate), today);
     case 'month':
       return formatMonth(localDate);
   }
-}
-
-export function formatDateWithoutYear(localDate: string): string {
-  return formatDate(localDate, localDate);
 }

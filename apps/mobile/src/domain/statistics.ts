@@ -6,7 +6,7 @@ import { isScheduled } from './scheduler';
 import { type StudyActivity, sumActivities } from './studyLog';
 import { addDays, toLocalDate } from './time';
 
-export const FORECAST_DAY_COUNT = 7;
+const FORECAST_DAY_COUNT = 7;
 
 export interface Totals extends StudyActivity {
   focusMinutes: number;

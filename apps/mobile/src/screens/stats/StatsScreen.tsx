@@ -3,6 +3,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { Divider } from '../../components/Divider';
 import { Notice } from '../../components/Notice';
 import type { Option } from '../../components/options';
 import { PeriodPager } from '../../components/PeriodPager';
@@ -11,12 +12,17 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabTopBar } from '../../components/TopBar';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
+import { getMonthStart } from '../../domain/calendar';
 import { formatPeriod, type PeriodUnit } from '../../domain/period';
 import { sumTotals } from '../../domain/statistics';
 import { selectToday } from '../../store/clock/clockSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectChartDays, selectHasRecords } from '../../store/stats/statsSelectors';
+import { CardCounts } from './CardCounts';
+import { DueForecast } from './DueForecast';
+import { PeriodCharts } from './PeriodCharts';
 import { PeriodFigures } from './PeriodFigures';
+import { StudyCalendar } from './StudyCalendar';
 import { usePeriodSelection } from './usePeriodSelection';
 
 const UNIT_OPTIONS: Option<PeriodUnit>[] = [
@@ -40,6 +46,7 @@ export function StatsScreen(): ReactElement {
   const hasRecords = useAppSelector(selectHasRecords);
   const days = useAppSelector((state) => selectChartDays(state, unit, date));
   const totals = sumTotals(unit === 'day' ? days.filter((day) => day.date === date) : days);
+  const monthStart = getMonthStart(date);
   const labels = PAGER_LABELS[unit];
 
   return (
@@ -56,7 +63,7 @@ export function StatsScreen(): ReactElement {
             icon={Sprout}
             tone="primary"
             title="还没有学习记录"
-            message="从第一个单词开始记录"
+            message="从第一个单词开始吧"
             action={{
               label: '去学习',
               onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
@@ -83,6 +90,13 @@ export function StatsScreen(): ReactElement {
             )}
           </PeriodFigures>
         </View>
+        <PeriodCharts unit={unit} date={date} today={today} days={days} />
+        <Divider />
+        <StudyCalendar key={monthStart} initialMonthStart={monthStart} />
+        <Divider />
+        <CardCounts />
+        <Divider />
+        <DueForecast />
       </ScreenBody>
     </Screen>
   );
