@@ -4,7 +4,7 @@ import { createRecordId } from '../../src/store/records/recordThunks';
 import { buildCard, buildWord } from './builders';
 
 /** `startTime` is an ISO 8601 time with any UTC offset. */
-export function buildFocusSession(startTime: string, actualMin = 25): FocusSession {
+export function buildFocusSessionAt(startTime: string, actualMin = 25): FocusSession {
   const startedAt = toTimestamp(Date.parse(startTime));
   return {
     id: createRecordId(),

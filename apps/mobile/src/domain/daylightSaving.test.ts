@@ -1,5 +1,5 @@
 import { buildCard, buildWord } from '../../dev/testing/builders';
-import { buildCardDueAt, buildFocusSession } from '../../dev/testing/statsBuilders';
+import { buildCardDueAt, buildFocusSessionAt } from '../../dev/testing/statsBuilders';
 import { listMonthWeeks } from './calendar';
 import { formatDueTime } from './formatting';
 import { formatWeekday, getPeriod, listDates } from './period';
@@ -83,7 +83,7 @@ describe.each([
   });
 
   test('focus sessions count on the local day of their start', () => {
-    const sessions = boundaryTimes.map((time) => buildFocusSession(time, 25));
+    const sessions = boundaryTimes.map((time) => buildFocusSessionAt(time, 25));
 
     const days = listDailyTotals(new Map(), sessions, period);
 

@@ -1,5 +1,5 @@
 import { buildCard, buildStudyLog, buildWord } from '../../dev/testing/builders';
-import { buildCardDueAt, buildFocusSession } from '../../dev/testing/statsBuilders';
+import { buildCardDueAt, buildFocusSessionAt } from '../../dev/testing/statsBuilders';
 import type { Card, FocusSession, StudyLog } from '../api/generated/types.gen';
 import { findFirstRecordDate, forecastDueCounts, listDailyTotals, sumTotals } from './statistics';
 import { groupLogsByDate } from './studyLog';
@@ -40,15 +40,15 @@ describe('the totals from 2027-01-07 to 2027-01-09', () => {
     ['2027-01-09T23:59:59.999+08:00', [0, 0, 25]],
     ['2027-01-10T00:00:00.000+08:00', [0, 0, 0]],
   ])('count a focus session that starts at %s as %j', (startTime, expected) => {
-    const days = listTotals([], [buildFocusSession(startTime)]);
+    const days = listTotals([], [buildFocusSessionAt(startTime)]);
 
     expect(days.map((day) => day.focusMinutes)).toEqual(expected);
   });
 
   test('include the actual minutes of a stopped focus session', () => {
     const sessions = [
-      buildFocusSession('2027-01-07T09:00+08:00', 25),
-      buildFocusSession('2027-01-08T09:00+08:00', 7),
+      buildFocusSessionAt('2027-01-07T09:00+08:00', 25),
+      buildFocusSessionAt('2027-01-08T09:00+08:00', 7),
     ];
 
     expect(sumTotals(listTotals([], sessions)).focusMinutes).toBe(32);
@@ -56,7 +56,7 @@ describe('the totals from 2027-01-07 to 2027-01-09', () => {
 });
 
 describe('the first record date', () => {
-  const sessions = [buildFocusSession('2027-01-02T07:00+08:00')];
+  const sessions = [buildFocusSessionAt('2027-01-02T07:00+08:00')];
 
   test('is today without records', () => {
     expect(findFirstRecordDate([], [], '2027-01-08')).toBe('2027-01-08');

@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { buildStudyLog } from '../../../dev/testing/builders';
 import { startFakeTime } from '../../../dev/testing/device';
 import { advanceTime, pressButton, pressTab } from '../../../dev/testing/renderApp';
-import { buildFocusSession } from '../../../dev/testing/statsBuilders';
+import { buildFocusSessionAt } from '../../../dev/testing/statsBuilders';
 import { openStats } from '../../../dev/testing/statsSteps';
 
 // Monday, Tuesday and Thursday of the current week.
@@ -15,7 +15,7 @@ const history = {
     buildStudyLog({ date: '2027-01-05', correct: 15, total: 20, durationSeconds: 1200 }),
     buildStudyLog({ date: '2027-01-07', correct: 0, total: 2, durationSeconds: 10 }),
   ],
-  focusSessions: [buildFocusSession('2027-01-05T20:00+08:00', 40)],
+  focusSessions: [buildFocusSessionAt('2027-01-05T20:00+08:00', 40)],
 };
 
 function listSelectableDates() {

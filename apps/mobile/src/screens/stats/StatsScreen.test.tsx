@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildStudyLog } from '../../../dev/testing/builders';
 import { startFakeTime } from '../../../dev/testing/device';
 import { advanceTime, pressButton, pressTab } from '../../../dev/testing/renderApp';
-import { buildFocusSession } from '../../../dev/testing/statsBuilders';
+import { buildFocusSessionAt } from '../../../dev/testing/statsBuilders';
 import { openStats } from '../../../dev/testing/statsSteps';
 import { gradeCard } from '../../../dev/testing/studySteps';
 
@@ -15,9 +15,9 @@ const history = {
     buildStudyLog({ date: '2027-01-08', newCount: 4, reviewCount: 6, correct: 10, total: 10 }),
   ],
   focusSessions: [
-    buildFocusSession('2027-01-01T20:00+08:00', 25),
-    buildFocusSession('2027-01-05T20:00+08:00', 25),
-    buildFocusSession('2027-01-08T07:00+08:00', 1),
+    buildFocusSessionAt('2027-01-01T20:00+08:00', 25),
+    buildFocusSessionAt('2027-01-05T20:00+08:00', 25),
+    buildFocusSessionAt('2027-01-08T07:00+08:00', 1),
   ],
 };
 

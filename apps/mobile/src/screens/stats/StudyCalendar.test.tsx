@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildStudyLog } from '../../../dev/testing/builders';
 import { startFakeTime } from '../../../dev/testing/device';
 import { pressButton, pressTab } from '../../../dev/testing/renderApp';
-import { buildFocusSession } from '../../../dev/testing/statsBuilders';
+import { buildFocusSessionAt } from '../../../dev/testing/statsBuilders';
 import { openStats } from '../../../dev/testing/statsSteps';
 import { listDates } from '../../domain/period';
 import { EMPTY_ACTIVITY } from '../../domain/studyLog';
@@ -31,7 +31,7 @@ test('the caption counts the study days of the month', async () => {
 });
 
 test.each([
-  ['a focus session', { focusSessions: [buildFocusSession('2027-01-08T08:00+08:00')] }],
+  ['a focus session', { focusSessions: [buildFocusSessionAt('2027-01-08T08:00+08:00')] }],
   ['a log that undo has emptied', { studyLogs: [buildStudyLog(EMPTY_ACTIVITY)] }],
 ])('%s does not make a study day', async (_name, records) => {
   await openStats(records);
