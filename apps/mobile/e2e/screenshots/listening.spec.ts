@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { test } from '../support/screenshotTest';
+import { createCard, scheduleCard } from '../../src/domain/scheduler';
+import { getGloss } from '../../src/domain/studyWord';
+import { toTimestamp } from '../../src/domain/time';
+import { getBookWords, NOW_MS, test } from '../support/screenshotTest';
 
 async function openListening(page: Page): Promise<void> {
   await page.getByRole('tab', { name: '练习' }).click();
@@ -24,6 +27,22 @@ test('player', async ({ page, openApp, captureScreen }) => {
   await captureScreen('listening-failure');
   await page.getByRole('button', { name: '间隔' }).click();
   await captureScreen('listening-gap');
+});
+
+test('longest grammar point', async ({ page, openApp, captureScreen }) => {
+  const cards = [...getBookWords('grammar-elementary')]
+    .sort(
+      (first, second) =>
+        (second.kana + getGloss(second)).length - (first.kana + getGloss(first)).length,
+    )
+    .slice(0, 4)
+    .map((word, index) =>
+      scheduleCard(createCard(word, toTimestamp(NOW_MS)), 'know', NOW_MS + index),
+    );
+  await openApp({ settings: { activeBookId: 'grammar-elementary' }, records: { cards } });
+  await openListening(page);
+  await page.getByRole('button', { name: '暂停' }).click();
+  await captureScreen('listening-grammar');
 });
 
 test('summary', async ({ page, openApp, captureScreen }) => {

@@ -3,33 +3,59 @@ import { View } from 'react-native';
 
 import { Headword } from '../../components/Headword';
 import { JapaneseText } from '../../components/JapaneseText';
-import { Typography } from '../../components/Typography';
+import { Emphasis, Typography } from '../../components/Typography';
+import { splitExampleSentence } from '../../domain/exampleSentence';
 import { getGloss, getHeadword, type StudyWord } from '../../domain/studyWord';
+import { useIsCompact } from '../practice/useIsCompact';
 
-/** Shows only what is spoken. It has no speech button, which would interrupt the player. */
+/** Unlike the study card, it has no speech button, which would interrupt the player. */
 export function CurrentWord({ word }: { word: StudyWord }): ReactElement {
+  const isCompact = useIsCompact();
   const headword = getHeadword(word);
+  const example = word.exampleJa === null ? null : splitExampleSentence(word.exampleJa, word);
+
   return (
-    <View className="grow justify-center gap-5">
-      <View>
-        <Headword text={headword} />
-        {headword !== word.kana && (
-          <JapaneseText variant="large" weight="regular" color="secondary" className="text-center">
-            {word.kana}
-          </JapaneseText>
-        )}
-      </View>
-      <View className="h-px w-10 self-center bg-border" />
-      <View className="gap-1">
-        <Typography variant="large" className="text-center">
-          {getGloss(word)}
-        </Typography>
-        {word.pos !== '' && (
-          <Typography variant="caption" color="muted" className="text-center">
-            {word.pos}
+    <>
+      <View className={`grow justify-center ${isCompact ? 'gap-3' : 'gap-5'}`}>
+        <View>
+          <Headword text={headword} maxFontSize={isCompact ? 44 : undefined} />
+          {headword !== word.kana && (
+            <JapaneseText
+              variant="large"
+              weight="regular"
+              color="secondary"
+              className="text-center"
+            >
+              {word.kana}
+            </JapaneseText>
+          )}
+        </View>
+        <View className="h-px w-10 self-center bg-border" />
+        <View className="gap-1">
+          <Typography variant="title" className="text-center">
+            {getGloss(word)}
           </Typography>
-        )}
+          {word.pos !== '' && (
+            <Typography variant="caption" color="muted" className="text-center">
+              {word.pos}
+            </Typography>
+          )}
+        </View>
       </View>
-    </View>
+      {example !== null && !isCompact && (
+        <View className="gap-1 rounded-card border border-border bg-surface p-4">
+          <JapaneseText variant="sentence" className="text-center">
+            {example.before}
+            <Emphasis>{example.match}</Emphasis>
+            {example.after}
+          </JapaneseText>
+          {word.exampleZh !== null && (
+            <Typography color="secondary" className="text-center">
+              {word.exampleZh}
+            </Typography>
+          )}
+        </View>
+      )}
+    </>
   );
 }

@@ -25,7 +25,7 @@ export function ListeningNotice({ voices }: { voices: VoiceStatuses }): ReactEle
         message={
           voices.japanese === 'missingEngine'
             ? '手机还没有语音引擎，安装后请重新启动言叶'
-            : '装好后回到这里就会开始播放'
+            : '装好后返回即可播放'
         }
         action={settingsAction}
       />

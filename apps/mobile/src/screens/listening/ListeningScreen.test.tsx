@@ -122,7 +122,7 @@ describe('playback', () => {
 
     await advanceTime(4 * WORD_DURATION_MS);
 
-    expect(screen.getByLabelText('已听 4 词')).toBeOnTheScreen();
+    expect(screen.getByLabelText('已听 4 个')).toBeOnTheScreen();
     expect(screen.getByLabelText('用时 14 秒')).toBeOnTheScreen();
   });
 
@@ -231,6 +231,25 @@ describe('background', () => {
 
     expect(services.speech.isSpeaking()).toBe(false);
     expect(services.audioPlayer.playback).toMatchObject({ isPlaying: false });
+  });
+
+  test('a remote play resumes the paused word', async () => {
+    const services = await startListening();
+    await sendRemoteCommand(services, 'pause');
+
+    await sendRemoteCommand(services, 'play');
+
+    expect(listSpokenTexts(services)).toEqual(['ねこ', 'ねこ']);
+  });
+
+  test('the end of focus replaces the rain with silence and keeps playing', async () => {
+    const services = await startRain(setup);
+    await pressButton('开始专注');
+    await openListening();
+
+    await sendTickAfter(services, 1_500_000);
+
+    expect(services.audioPlayer.playback).toMatchObject({ track: 'silence', isPlaying: true });
   });
 
   test('the rain continues after Listening is closed', async () => {

@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenBody } from '../../components/Screen';
@@ -41,11 +42,11 @@ export function ListeningScreen({
       </TopBar>
       {session !== null && word !== undefined && (
         <>
+          <View className="px-4">{voices !== null && <ListeningNotice voices={voices} />}</View>
           {isPlaylistVisible ? (
             <Playlist session={session} canPlay={canPlay} />
           ) : (
-            <ScreenBody>
-              {voices !== null && <ListeningNotice voices={voices} />}
+            <ScreenBody key={word.id}>
               <CurrentWord word={word} />
             </ScreenBody>
           )}

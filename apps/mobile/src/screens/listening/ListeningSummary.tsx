@@ -42,7 +42,7 @@ export function ListeningSummary({ session }: { session: ListeningSession }): Re
         <IconTile icon={Headphones} tone="primary" size="large" />
       </View>
       <MetricPanel>
-        <Metric label="已听" value={formatCount(session.playedCount)} unit="词" />
+        <Metric label="已听" value={formatCount(session.playedCount)} unit="个" />
         <Metric label="用时" {...splitDuration(listenedSeconds)} />
       </MetricPanel>
       <Section title="播放列表" />

@@ -38,7 +38,8 @@ export function PlayerControls({ session, canPlay }: PlayerControlsProps): React
           {`${formatCount(position)} / ${formatCount(session.words.length)}`}
         </Typography>
         <Typography variant="caption" color="muted" className="shrink">
-          {isPlaying ? '锁屏后也会继续播放' : '未在播放'}
+          {isPlaying && '锁屏后也会继续播放'}
+          {session.status === 'paused' && '已暂停'}
         </Typography>
       </View>
       <View className="flex-row items-center justify-center gap-8 pb-3">

@@ -1,6 +1,6 @@
-import moment from 'moment';
-
 import type { PomodoroSettings } from '../../api/generated/types.gen';
+import { getPeriod } from '../../domain/period';
+import { listDailyTotals, sumTotals } from '../../domain/statistics';
 import { selectToday } from '../clock/clockSlice';
 import { createSelector } from '../createSelector';
 import { selectFocusSessions } from '../records/recordSelectors';
@@ -15,14 +15,8 @@ export function selectReminderTime(state: RootState): string | null {
   return selectSettings(state).reminderTime;
 }
 
-/** A session belongs to the local day on which it started. */
 export const selectTodayFocusMinutes = createSelector(
   [selectFocusSessions, selectToday],
-  (sessions, today) => {
-    const dayStart = moment(today).toISOString();
-    const dayEnd = moment(today).endOf('day').toISOString();
-    return sessions
-      .filter(({ startedAt }) => startedAt >= dayStart && startedAt <= dayEnd)
-      .reduce((minuteCount, session) => minuteCount + session.actualMin, 0);
-  },
+  (sessions, today) =>
+    sumTotals(listDailyTotals(new Map(), sessions, getPeriod('day', today))).focusMinutes,
 );
