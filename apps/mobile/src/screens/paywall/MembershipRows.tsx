@@ -1,3 +1,47 @@
-export function MembershipRows(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import Crown from 'lucide-react-native/icons/crown';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Notice } from '../../components/Notice';
+import { MenuRow } from '../../components/Rows';
+import { isPurchaseInProgress } from '../../domain/purchase';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsPremium } from '../../store/premium/premiumSlice';
+import { useTheme } from '../../theme/ThemeProvider';
+import { PURCHASE_NOTICES } from './purchaseNotices';
+import { selectExpiryText } from './selectExpiryText';
+import { usePurchaseFlow } from './usePurchaseFlow';
+
+export function MembershipRows(): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const isPremium = useAppSelector(selectIsPremium);
+  const expiryText = useAppSelector(selectExpiryText);
+  const { status, startRequest } = usePurchaseFlow();
+  const isInProgress = isPurchaseInProgress(status);
+  const notice = isInProgress ? null : PURCHASE_NOTICES[status];
+  return (
+    <>
+      <MenuRow
+        icon={Crown}
+        title="言叶会员"
+        description={expiryText}
+        value={isPremium || expiryText !== undefined ? undefined : '未开通'}
+        onPress={() => navigation.navigate('Paywall', {})}
+      />
+      <MenuRow
+        icon={RotateCcw}
+        title={isInProgress ? '正在恢复购买' : '恢复购买'}
+        accessory={isInProgress && <ActivityIndicator aria-hidden color={colors.muted} />}
+        onPress={isInProgress ? undefined : () => startRequest({ kind: 'restore' })}
+      />
+      {notice !== null && (
+        <View className="pb-4">
+          <Notice {...notice} />
+        </View>
+      )}
+    </>
+  );
 }

@@ -1,0 +1,47 @@
+import { fetchEntitlement } from '../../api/billing';
+import type { StoreOutcome } from '../../domain/purchase';
+import type { AppThunk } from '../types';
+import { writeUnresolvedBuyerId } from './buyerStorage';
+import { queueReceipt } from './entitlementThunks';
+import { entitlementReceived } from './premiumSlice';
+
+/** Rejects when the store does. */
+export function purchasePlan(productId: string, buyerId: string): AppThunk<Promise<StoreOutcome>> {
+  return async (dispatch, _getState, { api, services }) => {
+    // The account may have subscribed on another device, through a store that this one cannot see.
+    const entitlement = await fetchEntitlement(api).catch(() => null);
+    if (entitlement === null) {
+      return 'serverUnreachable';
+    }
+    if (entitlement.premium) {
+      dispatch(entitlementReceived(entitlement));
+      return 'alreadyMember';
+    }
+
+    const result = await services.billing.purchase(productId);
+    switch (result.outcome) {
+      case 'success':
+        dispatch(queueReceipt(result.entitlement, buyerId));
+        return 'receiptQueued';
+      case 'pending':
+        writeUnresolvedBuyerId(services, buyerId);
+        return 'approvalPending';
+      case 'cancelled':
+        return 'cancelled';
+      case 'failed':
+        return 'purchaseFailed';
+    }
+  };
+}
+
+/** Rejects when the store does. */
+export function restorePurchase(buyerId: string): AppThunk<Promise<StoreOutcome>> {
+  return async (dispatch, _getState, { services }) => {
+    const storeEntitlement = await services.billing.restore();
+    if (storeEntitlement === null) {
+      return 'nothingToRestore';
+    }
+    dispatch(queueReceipt(storeEntitlement, buyerId));
+    return 'receiptQueued';
+  };
+}
