@@ -59,7 +59,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElemen
         </View>
         <TextField
           label="邮箱"
-          placeholder="name@example.com"
+          hint="用来接收验证码"
           defaultValue={initialEmail}
           error={validationError ?? getSignInErrorMessage(request.error)}
           autoFocus
