@@ -39,13 +39,12 @@ function SignInRow(): ReactElement {
   const reason = useAppSelector(selectSignOutReason);
   const pendingCount = useAppSelector(selectPendingCount);
   const canResumeUpload = hasOwner && pendingCount > 0 && reason !== 'accountDeleted';
+  const idleDescription = reason === null ? '备份并同步学习记录' : '记录仍在本机';
   return (
     <MenuRow
       icon={CircleUserRound}
       title={reason === 'sessionExpired' ? '重新登录' : '登录'}
-      description={
-        canResumeUpload ? `${formatCount(pendingCount)} 项更改待上传` : '备份并同步学习记录'
-      }
+      description={canResumeUpload ? `${formatCount(pendingCount)} 项更改待上传` : idleDescription}
       accessory={reason && <Badge label={SIGN_OUT_REASON_LABELS[reason]} tone="warning" />}
       onPress={() => navigation.navigate('SignIn')}
     />

@@ -41,17 +41,35 @@ export function NicknameSheet({ isVisible, onClose }: SheetControlProps): ReactE
       onClose={closeSheet}
       footer={<Button label="保存" onPress={saveNickname} className="flex-1" />}
     >
-      <TextField
-        label="昵称"
-        hint="会显示在排行榜上"
-        placeholder="留空则使用默认昵称"
-        defaultValue={savedNickname}
+      <NicknameField
+        text={draft ?? savedNickname}
         error={error}
-        autoFocus
-        enterKeyHint="done"
         onChangeText={changeDraft}
         onSubmitEditing={saveNickname}
       />
     </Sheet>
+  );
+}
+
+interface NicknameFieldProps {
+  text: string;
+  error?: string;
+  onChangeText: (text: string) => void;
+  onSubmitEditing: () => void;
+}
+
+/** Reads `text` once per mount, so the draft survives when a resize remounts the sheet. */
+function NicknameField({ text, ...fieldProps }: NicknameFieldProps): ReactElement {
+  const [initialText] = useState(text);
+  return (
+    <TextField
+      {...fieldProps}
+      label="昵称"
+      hint="会显示在排行榜上"
+      placeholder="留空则使用默认昵称"
+      defaultValue={initialText}
+      autoFocus
+      enterKeyHint="done"
+    />
   );
 }
