@@ -6,6 +6,16 @@
     <title>言叶日语</title>
     <link rel="icon" href="data:," />
     <style>
+      /* The font family that JapaneseText names, mapped to fonts that are already installed. */
+      @font-face {
+        font-family: JapaneseSans;
+        src: local('Noto Sans CJK JP'), local('HiraginoSans-W3');
+      }
+      @font-face {
+        font-family: JapaneseSans;
+        font-weight: bold;
+        src: local('Noto Sans CJK JP Bold'), local('HiraginoSans-W6');
+      }
       html,
       body,
       #root {

@@ -23,18 +23,6 @@ export async function startRain(setup?: DeviceSetup): Promise<FakeServices> {
   return services;
 }
 
-export async function setForeground(services: FakeServices, isForeground: boolean): Promise<void> {
-  act(() => services.lifecycle.setForeground(isForeground));
-  await advanceTime(0);
-}
-
-/** Spends `durationMs` in the background, where no JavaScript timer runs, and then returns. */
-export async function suspendApp(services: FakeServices, durationMs = 0): Promise<void> {
-  await setForeground(services, false);
-  jest.setSystemTime(Date.now() + durationMs);
-  await setForeground(services, true);
-}
-
 /** Moves the clock without running a JavaScript timer, and then sends one tick of the player. */
 export async function sendTickAfter(services: FakeServices, durationMs: number): Promise<void> {
   jest.setSystemTime(Date.now() + durationMs);

@@ -30,6 +30,18 @@ export async function restartApp(services: FakeServices, downtimeMs = 0): Promis
   await launchApp(services);
 }
 
+export async function setForeground(services: FakeServices, isForeground: boolean): Promise<void> {
+  act(() => services.lifecycle.setForeground(isForeground));
+  await advanceTime(0);
+}
+
+/** Spends `durationMs` in the background, where no JavaScript timer runs, and then returns. */
+export async function suspendApp(services: FakeServices, durationMs = 0): Promise<void> {
+  await setForeground(services, false);
+  jest.setSystemTime(Date.now() + durationMs);
+  await setForeground(services, true);
+}
+
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);

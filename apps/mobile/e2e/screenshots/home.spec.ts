@@ -21,7 +21,7 @@ test('with an exam plan', async ({ openApp, captureScreen }) => {
 });
 
 test('with a locked book', async ({ openApp, captureScreen }) => {
-  await openApp({ settings: { activeBookId: 'jtest-d-e' } });
+  await openApp({ settings: { activeBookId: 'exam203-core' } });
   await captureScreen('home-locked');
 });
 

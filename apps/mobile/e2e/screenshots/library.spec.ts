@@ -4,7 +4,7 @@ import { test } from '../support/screenshotTest';
 
 async function openN5Book(page: Page): Promise<void> {
   await page.getByRole('tab', { name: '词库' }).click();
-  await page.getByRole('button', { name: /JLPT N5 词汇.*词 · 已学/ }).click();
+  await page.getByRole('button', { name: /JLPT N5 .*词 · 已学/ }).click();
 }
 
 test('Library and Book Detail', async ({ page, openApp, captureScreen }) => {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { test } from '../support/screenshotTest';
+import { buildCard } from '../../dev/testing/builders';
+import { findLongestWord, test } from '../support/screenshotTest';
 
 async function gradeCards(page: Page, labels: string[]): Promise<void> {
   for (const label of labels) {
@@ -42,3 +43,17 @@ test('grammar', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('button', { name: '朗读单词' }).click();
   await captureScreen('study-missing-voice');
 });
+
+for (const field of ['kanji', 'kana', 'meaningZh', 'exampleJa'] as const) {
+  test(`longest ${field}`, async ({ page, openApp, captureScreen }) => {
+    const { id, bookId } = findLongestWord(field);
+    await openApp({
+      account: 'premium',
+      settings: { activeBookId: bookId },
+      records: { cards: [buildCard({ wordId: id, bookId })] },
+    });
+    await page.getByRole('button', { name: '开始学习' }).click();
+    await page.getByRole('button', { name: '显示答案' }).click();
+    await captureScreen(`study-longest-${field}`);
+  });
+}

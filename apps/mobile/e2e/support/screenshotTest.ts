@@ -27,6 +27,13 @@ export function getBookWords(bookId: string): Word[] {
   return book.words;
 }
 
+export function findLongestWord(field: 'kanji' | 'kana' | 'meaningZh' | 'exampleJa'): Word {
+  const getLength = (word: Word): number => word[field]?.length ?? 0;
+  return content.books
+    .flatMap((book) => book.words)
+    .reduce((longest, word) => (getLength(word) > getLength(longest) ? word : longest));
+}
+
 interface OpenOptions extends StoredState {
   /** The time at which the clock starts; `NOW_MS` by default. */
   nowMs?: number;

@@ -36,7 +36,7 @@ function filterSessions(sessions: FocusSession[], period: Period): FocusSession[
   return sessions.filter(({ startedAt }) => startedAt >= start && startedAt <= end);
 }
 
-function sumFocusMinutes(sessions: FocusSession[], localDate: string): number {
+export function sumFocusMinutes(sessions: FocusSession[], localDate: string): number {
   const daySessions = filterSessions(sessions, { startDate: localDate, endDate: localDate });
   return daySessions.reduce((minuteCount, session) => minuteCount + session.actualMin, 0);
 }

@@ -4,7 +4,7 @@ import { convertCustomWord, getSpellingKey, type StudyItem, type StudyWord } fro
 import { compareTimestamps, toTimestamp } from './time';
 
 /** A longer queue is studied in groups of this size. */
-export const STUDY_GROUP_SIZE = 50;
+const STUDY_GROUP_SIZE = 50;
 
 /** The words that the learner can study now. A card whose word is absent is ignored. */
 export type WordsById = ReadonlyMap<string, StudyWord>;

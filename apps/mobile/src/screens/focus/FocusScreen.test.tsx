@@ -3,19 +3,15 @@ import { Profiler } from 'react';
 
 import { createFakeServices, type FakeServices } from '../../../dev/fakes/createFakeServices';
 import { readStoredState, startFakeTime } from '../../../dev/testing/device';
-import {
-  openFocus,
-  sendTickAfter,
-  setForeground,
-  startFocusTimer,
-  suspendApp,
-} from '../../../dev/testing/focusSteps';
+import { openFocus, sendTickAfter, startFocusTimer } from '../../../dev/testing/focusSteps';
 import {
   advanceTime,
   pressButton,
   pressControl,
   pressTab,
   restartApp,
+  setForeground,
+  suspendApp,
 } from '../../../dev/testing/renderApp';
 import { App } from '../../App';
 import { MINUTE_MS } from '../../domain/time';

@@ -5,11 +5,16 @@ import {
   openFocus,
   sendRemoteCommand,
   sendTickAfter,
-  setForeground,
   startFocusTimer,
   startRain,
 } from '../../../dev/testing/focusSteps';
-import { pressButton, pressControl, pressTab, restartApp } from '../../../dev/testing/renderApp';
+import {
+  pressButton,
+  pressControl,
+  pressTab,
+  restartApp,
+  setForeground,
+} from '../../../dev/testing/renderApp';
 import { MINUTE_MS } from '../../domain/time';
 
 const playingRain = { track: 'rain', isPlaying: true };

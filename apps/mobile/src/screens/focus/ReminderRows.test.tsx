@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDevice, readStoredState, startFakeTime } from '../../../dev/testing/device';
-import { suspendApp } from '../../../dev/testing/focusSteps';
-import { pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, renderApp, suspendApp } from '../../../dev/testing/renderApp';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { DAY_MS } from '../../domain/time';
 import type { NotificationPermissions } from '../../services/notifications';

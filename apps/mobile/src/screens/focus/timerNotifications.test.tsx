@@ -2,13 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { NOW_MS } from '../../../dev/testing/builders';
 import { createDevice, startFakeTime } from '../../../dev/testing/device';
-import {
-  openFocus,
-  sendTickAfter,
-  startFocusTimer,
-  suspendApp,
-} from '../../../dev/testing/focusSteps';
-import { advanceTime, pressButton } from '../../../dev/testing/renderApp';
+import { openFocus, sendTickAfter, startFocusTimer } from '../../../dev/testing/focusSteps';
+import { advanceTime, pressButton, suspendApp } from '../../../dev/testing/renderApp';
 import { MINUTE_MS } from '../../domain/time';
 import { startFocusTasks } from '../../store/focus/startFocusTasks';
 import { startTimer } from '../../store/focus/timerThunks';

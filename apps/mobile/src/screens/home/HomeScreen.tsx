@@ -17,7 +17,7 @@ import { selectStreak } from '../../store/study/studySelectors';
 import { SearchButton } from '../common/SearchButton';
 import { CustomWordsRow, KanaChartRow, PapersRow, WrongWordsRow } from '../common/ShortcutRows';
 import { useDraftResume } from '../papers/useDraftResume';
-import { ActiveBookPanel } from './ActiveBookPanel';
+import { ActiveBookPanel } from '../common/ActiveBookPanel';
 import { DailyTaskAction } from './DailyTaskAction';
 import { DailyTaskHeadline } from './DailyTaskHeadline';
 import { MethodPanel } from './MethodPanel';

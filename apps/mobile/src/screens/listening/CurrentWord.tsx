@@ -6,7 +6,7 @@ import { JapaneseText } from '../../components/JapaneseText';
 import { Emphasis, Typography } from '../../components/Typography';
 import { splitExampleSentence } from '../../domain/exampleSentence';
 import { getGloss, getHeadword, type StudyWord } from '../../domain/studyWord';
-import { useIsCompact } from '../practice/useIsCompact';
+import { useIsCompact } from '../common/useIsCompact';
 
 /** Unlike the study card, it has no speech button, which would interrupt the player. */
 export function CurrentWord({ word }: { word: StudyWord }): ReactElement {

@@ -3,19 +3,15 @@ import { act, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildBook, buildCard, buildWord } from '../../../dev/testing/builders';
 import { readStoredState, startFakeTime } from '../../../dev/testing/device';
-import {
-  sendRemoteCommand,
-  sendTickAfter,
-  setForeground,
-  startRain,
-  suspendApp,
-} from '../../../dev/testing/focusSteps';
+import { sendRemoteCommand, sendTickAfter, startRain } from '../../../dev/testing/focusSteps';
 import {
   advanceTime,
   pressButton,
   pressControl,
   pressTab,
   renderApp,
+  setForeground,
+  suspendApp,
 } from '../../../dev/testing/renderApp';
 import type { SpeechLanguage, SpeechOutcome, VoiceStatus } from '../../services/speech';
 import { selectCards, selectStudyLogs } from '../../store/records/recordSelectors';

@@ -17,7 +17,7 @@ import { useServices } from '../../services/ServicesContext';
 import { SpeechButton } from '../common/SpeechButton';
 import { useSpeech } from '../common/useSpeech';
 import { ChoiceCard, type ChoiceStatus, useChoiceFontSize } from './ChoiceCard';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../common/useIsCompact';
 import { useTapGuard } from './useTapGuard';
 import { useTimeout } from './useTimeout';
 

@@ -13,7 +13,7 @@ import { CHALLENGE_DURATION_MS } from '../../domain/practiceQuestions';
 import { SECOND_MS } from '../../domain/time';
 import { useAppSelector } from '../../store/hooks';
 import { selectChallengeScores } from '../../store/records/recordSelectors';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../common/useIsCompact';
 import { type PracticeSession, useCanStartRound } from './usePracticeSession';
 
 interface ChallengeIntroProps {

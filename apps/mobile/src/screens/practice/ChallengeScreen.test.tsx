@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildWords } from '../../../dev/testing/builders';
@@ -9,7 +9,13 @@ import {
   openHubEntry,
   pressAfterDelay,
 } from '../../../dev/testing/practiceSteps';
-import { advanceTime, pressButton, pressTab, restartApp } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressTab,
+  restartApp,
+  suspendApp,
+} from '../../../dev/testing/renderApp';
 import { selectChallengeScores, selectStudyLogs } from '../../store/records/recordSelectors';
 import { createRecordId } from '../../store/records/recordThunks';
 
@@ -47,13 +53,6 @@ async function answerWrongly() {
   fireEvent.press(
     screen.getAllByRole('button', { name: new RegExp(`^(?!${getRightOption()})释义`) })[0]!,
   );
-}
-
-async function suspendApp({ lifecycle }: FakeServices, durationMs: number) {
-  act(() => lifecycle.setForeground(false));
-  jest.setSystemTime(Date.now() + durationMs);
-  act(() => lifecycle.setForeground(true));
-  await advanceTime(250);
 }
 
 async function readScores(services: FakeServices) {
@@ -134,6 +133,7 @@ test('a tap just after a question appears is ignored', async () => {
 
 test('the countdown continues in the background', async () => {
   await suspendApp(await startChallenge(), 45_000);
+  await advanceTime(250);
 
   expect(screen.getByText('15 秒')).toBeOnTheScreen();
 });
@@ -143,6 +143,7 @@ test('a round that expires in the background shows its result', async () => {
   await answerCorrectly(1);
 
   await suspendApp(services, 3_600_000);
+  await advanceTime(250);
 
   expect(screen.getByRole('heading', { name: /得了 1 分/ })).toBeOnTheScreen();
 });
@@ -158,6 +159,7 @@ test('a tap after the deadline saves nothing', async () => {
 
 test('a tap as the result appears does not start another round', async () => {
   await suspendApp(await startChallenge(), 60_000);
+  await advanceTime(250);
 
   await pressButton('再来一轮');
 

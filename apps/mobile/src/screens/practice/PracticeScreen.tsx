@@ -15,7 +15,7 @@ import { selectSourceItems } from '../../store/practice/practiceSelectors';
 import { selectIsPremium } from '../../store/premium/premiumSlice';
 import { selectActiveBookId } from '../../store/settings/settingsSlice';
 import { PapersRow, WrongWordsRow } from '../common/ShortcutRows';
-import { ActiveBookPanel } from '../home/ActiveBookPanel';
+import { ActiveBookPanel } from '../common/ActiveBookPanel';
 import { ModeGrid } from './ModeGrid';
 import { PoolNotice } from './PoolNotice';
 import { useOpenLeaderboard } from './useOpenLeaderboard';

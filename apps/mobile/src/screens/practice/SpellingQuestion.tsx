@@ -12,7 +12,7 @@ import { findTypedSynonym } from '../../domain/practiceQuestions';
 import { checkSpelling, previewKana, type SpellingResult } from '../../domain/spelling';
 import { getHeadword, type StudyWord } from '../../domain/studyWord';
 import { SpellingPrompt } from './SpellingPrompt';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../common/useIsCompact';
 import { useTapGuard } from './useTapGuard';
 
 const ROMAJI_PATTERN = /[a-zａ-ｚ]/i;

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { readStoredState, startFakeTime } from '../../../dev/testing/device';
-import { suspendApp } from '../../../dev/testing/focusSteps';
-import { pressTab, restartApp } from '../../../dev/testing/renderApp';
+import { pressTab, restartApp, suspendApp } from '../../../dev/testing/renderApp';
 import { openStats } from '../../../dev/testing/statsSteps';
 import { gradeCard, startStudy } from '../../../dev/testing/studySteps';
 import { selectCards } from '../../store/records/recordSelectors';

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -14,6 +14,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectPreferences } from '../../store/settings/preferencesSlice';
 import { selectCard } from '../../store/study/studySelectors';
+import { useIsCompact } from '../common/useIsCompact';
 import { useSpeech } from '../common/useSpeech';
 import { WordMeaning } from '../common/WordMeaning';
 import { WordReading } from '../common/WordReading';
@@ -21,9 +22,6 @@ import { GradeButtons } from './GradeButtons';
 
 /** The second tap of a double tap lands on a grade button; it must not grade an unread card. */
 const GRADE_DELAY_MS = 200;
-
-/** Below this window height the card is set tighter, to keep the meaning in view. */
-const COMPACT_WINDOW_HEIGHT = 700;
 
 interface StudyCardProps {
   item: StudyItem;
@@ -34,7 +32,7 @@ export function StudyCard({ item, onGrade }: StudyCardProps): ReactElement {
   const { word } = item;
   const { clock, speech } = useServices();
   const { speakAutomatically } = useSpeech();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompact();
   // Sync can change a card after the queue was built.
   const card = useAppSelector((state) => selectCard(state, word.id)) ?? item.card;
   const { recallsBeforeReveal } = useAppSelector(selectPreferences);

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildCard } from '../../../dev/testing/builders';
@@ -9,6 +9,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  setForeground,
 } from '../../../dev/testing/renderApp';
 import { gradeCard, startStudy } from '../../../dev/testing/studySteps';
 import { selectCards, selectStudyLogs } from '../../store/records/recordSelectors';
@@ -137,9 +138,9 @@ test('a card that becomes due during the session does not join its queue', async
 test('time in the background is not study time', async () => {
   const services = await startStudy({ settings: n5Settings });
   await advanceTime(4000);
-  act(() => services.lifecycle.setForeground(false));
+  await setForeground(services, false);
   await advanceTime(30_000);
-  act(() => services.lifecycle.setForeground(true));
+  await setForeground(services, true);
 
   await gradeCard('认识');
 

@@ -1,6 +1,5 @@
 import type { PomodoroSettings } from '../../api/generated/types.gen';
-import { getPeriod } from '../../domain/period';
-import { listDailyTotals, sumTotals } from '../../domain/statistics';
+import { sumFocusMinutes } from '../../domain/statistics';
 import { selectToday } from '../clock/clockSlice';
 import { createSelector } from '../createSelector';
 import { selectFocusSessions } from '../records/recordSelectors';
@@ -17,6 +16,5 @@ export function selectReminderTime(state: RootState): string | null {
 
 export const selectTodayFocusMinutes = createSelector(
   [selectFocusSessions, selectToday],
-  (sessions, today) =>
-    sumTotals(listDailyTotals(new Map(), sessions, getPeriod('day', today))).focusMinutes,
+  sumFocusMinutes,
 );

@@ -11,7 +11,7 @@ import { Notice } from '../../components/Notice';
 import { downloadBook } from '../../store/content/contentThunks';
 import { useCatalogQuery } from '../../store/content/useCatalogQuery';
 import { useAppDispatch } from '../../store/hooks';
-import { useBookState } from '../common/useBookState';
+import { useBookState } from './useBookState';
 import { BookProgressCard } from './BookProgressCard';
 
 /** The active book's progress, or the reason why the book cannot be studied. */
