@@ -1,13 +1,13 @@
-import { act } from '@testing-library/react-native';
-
 import type { Paper } from '../../src/api/generated/types.gen';
 import type { PaperDraft } from '../../src/domain/paperDraft';
 import { draftSaved } from '../../src/store/papers/papersSlice';
 import { entitlementReceived } from '../../src/store/premium/premiumSlice';
 import type { FakeServices } from '../fakes/createFakeServices';
-import type { Device, DeviceSetup } from './device';
+import { completeSignIn, pressSubmitButton } from './accountSteps';
+import type { DeviceSetup } from './device';
 import { buildPaper } from './paperBuilders';
-import { advanceTime, launchApp, pressButton, pressControl } from './renderApp';
+import { returnToForeground, waitForDelivery } from './premiumSteps';
+import { launchApp, pressButton, pressControl } from './renderApp';
 import { createSignedInDevice, EMAIL } from './syncSteps';
 
 interface MemberSetup extends DeviceSetup {
@@ -17,26 +17,21 @@ interface MemberSetup extends DeviceSetup {
   expiresAt?: string;
 }
 
-/** A signed-in member's device, whose server has published `paper` (测试卷 by default). */
-export async function createMemberDevice({
+/** Launches with a stored entitlement, against a server that has `paper` (测试卷 by default). */
+export async function launchAsMember({
   paper = buildPaper(),
   drafts = [],
   expiresAt = '2028-01-01T00:00:00.000Z',
   ...setup
-}: MemberSetup = {}): Promise<Device> {
-  const device = await createSignedInDevice(setup);
-  const { store, services } = device;
+}: MemberSetup = {}): Promise<FakeServices> {
+  const { store, services } = await createSignedInDevice(setup);
   services.inMemoryServer.publishPaper(paper);
   services.inMemoryServer.grantPremium(EMAIL, expiresAt);
   store.dispatch(
     entitlementReceived({ premium: true, productId: null, expiresAt, source: 'store' }),
   );
   drafts.forEach((draft) => store.dispatch(draftSaved(draft)));
-  return device;
-}
-
-export async function launchAsMember(setup?: MemberSetup): Promise<FakeServices> {
-  return launchApp((await createMemberDevice(setup)).services);
+  return launchApp(services);
 }
 
 export async function openPaperList(setup?: MemberSetup): Promise<FakeServices> {
@@ -73,10 +68,16 @@ export async function startNextSection(): Promise<void> {
   await pressButton('开始下一科目');
 }
 
-/** Returns the app to the foreground after `durationMs` in which no timer runs. */
-export async function suspendApp(services: FakeServices, durationMs: number): Promise<void> {
-  await act(async () => services.lifecycle.setForeground(false));
-  jest.setSystemTime(Date.now() + durationMs);
-  await act(async () => services.lifecycle.setForeground(true));
-  await advanceTime(0);
+/** Lets the tokens expire, and signs in as another member through the locked paper's Paywall. */
+export async function switchAccount(services: FakeServices): Promise<void> {
+  const otherEmail = 'other@kotoha.test';
+  services.inMemoryServer.grantPremium(otherEmail);
+  services.inMemoryServer.expireTokens('access');
+  services.inMemoryServer.expireTokens('refresh');
+  await returnToForeground(services);
+  await pressSubmitButton('开通会员');
+  await pressButton(/购买 ·/);
+  await completeSignIn(services, otherEmail);
+  await pressSubmitButton('清除并登录');
+  await waitForDelivery();
 }

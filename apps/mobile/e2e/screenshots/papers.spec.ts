@@ -43,7 +43,7 @@ const answerSets = [
 ];
 const records = buildAttemptRecords(paper, answerSets, NOW_MS);
 
-/** Publishes the papers above, so that the pictures are the same with any content directory. */
+/** Publishes the papers above, so that the tests run with any content directory. */
 const test = base.extend({
   openApp: ({ openApp }, provide) =>
     provide(async (options) => {

@@ -7,6 +7,7 @@ import {
   openPaper,
   startNextSection,
   startPaper,
+  switchAccount,
 } from '../../../dev/testing/paperSteps';
 import { advanceTime, pressButton, pressTab } from '../../../dev/testing/renderApp';
 
@@ -17,8 +18,9 @@ const records = buildAttemptRecords(paper, [
 ]);
 
 async function openResult(setup: Parameters<typeof openPaper>[0] = {}) {
-  await openPaper({ ...records, ...setup });
+  const services = await openPaper({ ...records, ...setup });
   await pressButton(/答对 2 \/ 4 题/);
+  return services;
 }
 
 function listQuestionHeadings() {
@@ -118,4 +120,12 @@ test('going back from a new result offers another attempt', async () => {
   await pressButton('返回');
 
   expect(screen.getByRole('button', { name: '再做一次' })).toBeOnTheScreen();
+});
+
+test('a result that a change of account has erased is reported as missing', async () => {
+  const services = await openResult();
+
+  await switchAccount(services);
+
+  expect(screen.getByText('找不到这次成绩')).toBeOnTheScreen();
 });

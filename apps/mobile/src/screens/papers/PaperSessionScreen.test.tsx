@@ -2,14 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { readStoredState, startFakeTime } from '../../../dev/testing/device';
+import { suspendApp } from '../../../dev/testing/focusSteps';
 import { buildPaper, buildQuestion } from '../../../dev/testing/paperBuilders';
 import {
   chooseOption,
   confirmSectionEnd,
   startNextSection,
   startPaper,
-  suspendApp,
+  switchAccount,
 } from '../../../dev/testing/paperSteps';
+import { pressAndWait } from '../../../dev/testing/premiumSteps';
 import { advanceTime, pressButton, pressControl } from '../../../dev/testing/renderApp';
 import { EMAIL } from '../../../dev/testing/syncSteps';
 import { MINUTE_MS } from '../../domain/time';
@@ -241,4 +243,23 @@ test('expiry of the membership locks the running paper and keeps its draft', asy
 
   expect(screen.getByText('这是会员试卷')).toBeOnTheScreen();
   expect((await readStoredState(services)).papers.drafts).toMatchObject([{ answers: { q1: 1 } }]);
+});
+
+test('renewing the membership returns to the running paper', async () => {
+  await startPaper({ expiresAt: '2027-01-08T01:00:02.000Z' });
+  await chooseOption('い');
+  await advanceTime(2000);
+
+  await pressAndWait('开通会员');
+  await pressAndWait(/· ¥/);
+
+  expect(screen.getByRole('radio', { name: 'い' })).toBeChecked();
+});
+
+test('the session closes when a change of account erases its draft', async () => {
+  const services = await startPaper();
+
+  await switchAccount(services);
+
+  expect(screen.getByRole('button', { name: '开始作答' })).toBeOnTheScreen();
 });

@@ -1,5 +1,10 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import {
+  StackActions,
+  type StaticScreenProps,
+  useFocusEffect,
+  useNavigation,
+} from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../store/hooks';
@@ -24,11 +29,16 @@ export function PaperSessionScreen({
   );
   useSectionExpiry();
 
-  useEffect(() => {
-    if (isSubmitted) {
-      navigation.dispatch(StackActions.replace('PaperResult', { attemptId }));
-    }
-  }, [attemptId, isSubmitted, navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isSubmitted) {
+        navigation.dispatch(StackActions.replace('PaperResult', { attemptId }));
+      } else if (draft === undefined) {
+        // Signing in to another account from the Paywall erases the draft of a locked paper.
+        navigation.goBack();
+      }
+    }, [attemptId, draft, isSubmitted, navigation]),
+  );
 
   if (paperState.status !== 'ready') {
     return <UnavailablePaper paperId={paperId} state={paperState} />;

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { readStoredState, startFakeTime } from '../../../dev/testing/device';
+import { suspendApp } from '../../../dev/testing/focusSteps';
 import { buildAttemptRecords, buildPaper } from '../../../dev/testing/paperBuilders';
 import {
   chooseOption,
@@ -8,7 +9,6 @@ import {
   openPaperList,
   startNextSection,
   startPaper,
-  suspendApp,
 } from '../../../dev/testing/paperSteps';
 import { advanceTime, pressButton, restartApp } from '../../../dev/testing/renderApp';
 import { MINUTE_MS } from '../../domain/time';

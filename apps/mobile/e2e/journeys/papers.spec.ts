@@ -1,0 +1,44 @@
+import { expect } from '@playwright/test';
+
+import { pressDevControls } from '../support/devPanel';
+import { setServerReachable, test } from '../support/journeyTest';
+
+test.beforeEach(async ({ page }) => {
+  await pressDevControls(page, 'premium');
+  for (const name of ['JLPT 试卷', 'N4 模拟卷（一）', '开始作答', '下一题']) {
+    await page.getByRole('button', { name }).click();
+  }
+  await page.getByRole('radio', { name: '準備' }).click();
+});
+
+test('acceptance 11: a paper resumes after a kill with its answers and remaining time', async ({
+  page,
+}) => {
+  await page.goto('about:blank');
+  // 61 of the section's 240 seconds pass while the app is closed.
+  await page.clock.setSystemTime(Date.now() + 61_000);
+
+  await page.goto('/');
+
+  await expect(page.getByRole('radio', { name: '準備' })).toBeChecked();
+  await expect(page.getByRole('timer')).toHaveText(/^02:\d\d$/);
+});
+
+test('an opened paper is finished and scored while the server is unreachable', async ({ page }) => {
+  await setServerReachable(page, false);
+  await page.reload();
+
+  for (const name of [
+    '答题卡',
+    '结束本科目',
+    '确认结束',
+    '开始下一科目',
+    '答题卡',
+    '交卷',
+    '确认交卷',
+  ]) {
+    await page.getByRole('button', { name }).click();
+  }
+
+  await expect(page.getByRole('group', { name: '文字・词汇 1 / 3' })).toBeVisible();
+});
