@@ -68,15 +68,18 @@ export async function startNextSection(): Promise<void> {
   await pressButton('开始下一科目');
 }
 
-/** Lets the tokens expire, and signs in as another member through the locked paper's Paywall. */
-export async function switchAccount(services: FakeServices): Promise<void> {
-  const otherEmail = 'other@kotoha.test';
-  services.inMemoryServer.grantPremium(otherEmail);
+export async function expireSession(services: FakeServices): Promise<void> {
   services.inMemoryServer.expireTokens('access');
   services.inMemoryServer.expireTokens('refresh');
   await returnToForeground(services);
-  await pressSubmitButton('开通会员');
-  await pressButton(/购买 ·/);
+}
+
+/** Starts on a paper's screen, and signs in there as another member. */
+export async function switchAccount(services: FakeServices): Promise<void> {
+  const otherEmail = 'other@kotoha.test';
+  services.inMemoryServer.grantPremium(otherEmail);
+  await expireSession(services);
+  await pressButton('重新登录');
   await completeSignIn(services, otherEmail);
   await pressSubmitButton('清除并登录');
   await waitForDelivery();

@@ -6,6 +6,9 @@ import { suspendApp } from './focusSteps';
 import { advanceTime, launchApp, pressButton, pressTab } from './renderApp';
 import { createSignedInDevice, EMAIL } from './syncSteps';
 
+export const BUY_LABEL = '购买 · ¥98 / 年';
+export const UNLOCKED_BOOK_TEXT = '设为当前词书';
+
 /** React Query and the in-memory WebSocket each deliver their results from a timer. */
 const DELIVERY_DELAY_MS = 50;
 
@@ -39,6 +42,12 @@ export async function openPremiumBook(): Promise<void> {
   await pressTab('词库');
   await pressTab('J.TEST');
   await pressAndWait(/J\.TEST D-E 级词汇/);
+}
+
+export async function openPaywall(): Promise<FakeServices> {
+  const services = await launchSignedIn();
+  await openPremiumBook();
+  return services;
 }
 
 export async function returnToForeground(services: FakeServices): Promise<void> {

@@ -25,6 +25,10 @@ export function listQuestions(paper: Paper): PaperQuestion[] {
   return paper.sections.flatMap((section) => section.questions);
 }
 
+export function sumTimeMin(paper: Paper): number {
+  return paper.sections.reduce((sum, section) => sum + section.timeMin, 0);
+}
+
 /** A draft in the pause before its first section. */
 export function createDraft(id: string, paper: Paper, nowMs: number): PaperDraft {
   return {

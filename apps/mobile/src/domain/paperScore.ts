@@ -1,5 +1,5 @@
 import type { Paper, PaperAttempt, PaperQuestion, StudyLog } from '../api/generated/types.gen';
-import { getChosenIndex, listQuestions, type PaperDraft } from './paperDraft';
+import { getChosenIndex, listQuestions, type PaperDraft, sumTimeMin } from './paperDraft';
 import { addActivity, createStudyLog, EMPTY_ACTIVITY } from './studyLog';
 import { MINUTE_MS, SECOND_MS, toTimestamp } from './time';
 
@@ -96,11 +96,13 @@ export function buildSubmission(
     updatedAt: toTimestamp(submittedAtMs),
   };
   const { correctCount, questionCount } = getAttemptScore(attempt);
+  // A change of the device's clock can inflate `draft.durationMs`.
+  const durationMs = Math.min(draft.durationMs, sumTimeMin(paper) * MINUTE_MS);
   const log = addActivity(createStudyLog(draft.id, 'paper', submittedAtMs), {
     ...EMPTY_ACTIVITY,
     correct: correctCount,
     total: questionCount,
-    durationSeconds: Math.round(draft.durationMs / SECOND_MS),
+    durationSeconds: Math.round(durationMs / SECOND_MS),
   });
   return { attempt, log };
 }

@@ -4,6 +4,7 @@ import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildCard } from '../../../dev/testing/builders';
 import { listSampleWords, startFakeTime } from '../../../dev/testing/device';
 import {
+  BUY_LABEL,
   countRequests,
   launchSignedIn,
   launchWithMembership,
@@ -192,6 +193,16 @@ describe('states', () => {
     expect(screen.getByText('联网后即可查看排行榜')).toBeOnTheScreen();
   });
 
+  test('loads on reconnect', async () => {
+    const services = await launchWithMembership();
+    await setDeviceOnline(services, false);
+    await openLeaderboard();
+
+    await setDeviceOnline(services, true);
+
+    expect(screen.getByText('本周还没有人上榜')).toBeOnTheScreen();
+  });
+
   test('going offline keeps the loaded ranking and marks it as stale', async () => {
     await setDeviceOnline(await openWithScores({ 春: 40 }), false);
 
@@ -222,7 +233,7 @@ describe('states', () => {
     await launchSignedIn();
     await openLeaderboard();
 
-    await pressAndWait('购买 · ¥98 / 年');
+    await pressAndWait(BUY_LABEL);
 
     expect(screen.getByRole('tab', { name: '本周' })).toBeSelected();
   });

@@ -3,12 +3,12 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useCallback } from 'react';
 
 import type { Leaderboard } from '../../api/generated/types.gen';
-import type { LeaderboardPeriod } from '../../api/leaderboard';
+import { fetchLeaderboard, type LeaderboardPeriod } from '../../api/leaderboard';
 import { SECOND_MS } from '../../domain/time';
 import { selectUser } from '../../store/account/accountSlice';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { observeState } from '../../store/observeState';
-import { loadLeaderboard } from '../../store/premium/leaderboardThunks';
+import { sendPremiumRequest } from '../../store/premium/sendPremiumRequest';
 import {
   leaderboardVisibilityChanged,
   selectLeaderboardRevision,
@@ -45,7 +45,8 @@ export function useLeaderboardQuery(period: LeaderboardPeriod): UseQueryResult<L
 
   return useQuery({
     queryKey: [QUERY_NAME, userId, period],
-    queryFn: () => store.dispatch(loadLeaderboard(period)),
+    queryFn: () => store.dispatch(sendPremiumRequest((api) => fetchLeaderboard(api, period))),
+    refetchOnReconnect: true,
     subscribed: useIsFocused(),
   });
 }

@@ -31,7 +31,7 @@ export function PaperResultScreen({
   const navigation = useNavigation();
   const attempt = useAppSelector((state) => selectAttempt(state, route.params.attemptId));
 
-  // Signing in to another account from the Paywall erases the attempt of a locked result.
+  // Signing in to another account from this screen erases the attempt.
   if (attempt === undefined) {
     return (
       <Screen>

@@ -34,7 +34,7 @@ export function PaperSessionScreen({
       if (isSubmitted) {
         navigation.dispatch(StackActions.replace('PaperResult', { attemptId }));
       } else if (draft === undefined) {
-        // Signing in to another account from the Paywall erases the draft of a locked paper.
+        // Signing in to another account from this screen erases the draft.
         navigation.goBack();
       }
     }, [attemptId, draft, isSubmitted, navigation]),

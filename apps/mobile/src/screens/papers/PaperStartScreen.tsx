@@ -9,7 +9,7 @@ import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
-import { listQuestions } from '../../domain/paperDraft';
+import { listQuestions, sumTimeMin } from '../../domain/paperDraft';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAttemptsOfPaper, selectDraft } from '../../store/papers/paperSelectors';
 import { draftRemoved } from '../../store/papers/papersSlice';
@@ -59,7 +59,6 @@ export function PaperStartScreen({ route }: StaticScreenProps<{ paperId: string 
 }
 
 function PaperHeader({ paper }: { paper: Paper }): ReactElement {
-  const timeMin = paper.sections.reduce((sum, section) => sum + section.timeMin, 0);
   return (
     <View className="flex-row items-center gap-4">
       <PaperCover level={paper.level} size="large" />
@@ -68,7 +67,7 @@ function PaperHeader({ paper }: { paper: Paper }): ReactElement {
           {paper.title}
         </Typography>
         <Typography color="secondary">
-          {`共 ${listQuestions(paper).length} 题 · ${timeMin} 分钟`}
+          {`共 ${listQuestions(paper).length} 题 · ${sumTimeMin(paper)} 分钟`}
         </Typography>
         <Typography variant="caption" color="muted">
           {`${paper.year} 年 ${paper.month} 月 · ${KIND_LABELS[paper.kind]} · 已下载`}

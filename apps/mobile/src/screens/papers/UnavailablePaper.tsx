@@ -10,6 +10,7 @@ import { TopBar } from '../../components/TopBar';
 import { useAppDispatch } from '../../store/hooks';
 import { draftRemoved } from '../../store/papers/papersSlice';
 import type { UnavailablePaperState } from '../../store/papers/usePaperState';
+import { SignedOutView } from '../account/SignedOutView';
 
 interface UnavailablePaperProps {
   paperId: string;
@@ -46,6 +47,9 @@ function UnavailableStatus({ paperId, state }: UnavailablePaperProps): ReactElem
         <ListSkeleton leading="tile" rowCount={3} />
       </>
     );
+  }
+  if (state.status === 'signedOut') {
+    return <SignedOutView />;
   }
   if (state.status === 'locked') {
     return (

@@ -10,7 +10,7 @@ import { isPurchaseInProgress } from '../../domain/purchase';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/premium/premiumSlice';
 import { useTheme } from '../../theme/ThemeProvider';
-import { PURCHASE_NOTICES } from './purchaseNotices';
+import { PROGRESS_LABELS, PURCHASE_NOTICES } from './purchaseNotices';
 import { selectExpiryText } from './selectExpiryText';
 import { usePurchaseFlow } from './usePurchaseFlow';
 
@@ -33,7 +33,7 @@ export function MembershipRows(): ReactElement {
       />
       <MenuRow
         icon={RotateCcw}
-        title={isInProgress ? '正在恢复购买' : '恢复购买'}
+        title={PROGRESS_LABELS[status] ?? '恢复购买'}
         accessory={isInProgress && <ActivityIndicator aria-hidden color={colors.muted} />}
         onPress={isInProgress ? undefined : () => startRequest({ kind: 'restore' })}
       />

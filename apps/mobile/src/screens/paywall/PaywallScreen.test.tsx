@@ -1,35 +1,23 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { YEARLY_PRODUCT_ID } from '../../../dev/fakes/billing';
-import { pauseVerification } from '../../../dev/server/pauseVerification';
 import { completeSignIn } from '../../../dev/testing/accountSteps';
 import { readStoredState, startFakeTime } from '../../../dev/testing/device';
 import {
+  BUY_LABEL,
   launchSignedIn,
+  launchWithMembership,
+  openPaywall,
   openPremiumBook,
   pressAndWait,
   returnToForeground,
   setDeviceOnline,
+  UNLOCKED_BOOK_TEXT,
   waitForDelivery,
 } from '../../../dev/testing/premiumSteps';
-import {
-  advanceTime,
-  launchApp,
-  pressButton,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '../../../dev/testing/renderApp';
-import { createSignedInDevice, EMAIL } from '../../../dev/testing/syncSteps';
-
-const BUY_LABEL = '购买 · ¥98 / 年';
-const UNLOCKED_BOOK_TEXT = '设为当前词书';
-
-async function openPaywall() {
-  const services = await launchSignedIn();
-  await openPremiumBook();
-  return services;
-}
+import { pressButton, pressControl, renderApp, restartApp } from '../../../dev/testing/renderApp';
+import { EMAIL } from '../../../dev/testing/syncSteps';
+import { DAY_MS } from '../../domain/time';
 
 beforeEach(startFakeTime);
 
@@ -154,6 +142,20 @@ describe('in the store', () => {
     expect(screen.getByRole('button', { name: '恢复购买' })).toBeDisabled();
   });
 
+  test('a double tap starts one purchase', async () => {
+    const { billing } = await openPaywall();
+    const purchase = jest.spyOn(billing, 'purchase');
+
+    const buyButton = screen.getByRole('button', { name: BUY_LABEL });
+    await act(async () => {
+      fireEvent.press(buyButton);
+      fireEvent.press(buyButton);
+    });
+    await waitForDelivery();
+
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+
   test('an approved pending purchase opens the book on foreground', async () => {
     const services = await openPaywall();
     services.billing.setOutcome('pending');
@@ -176,86 +178,15 @@ describe('in the store', () => {
   });
 });
 
-describe('verification', () => {
-  async function purchaseWithPausedVerifier() {
-    const { services } = await createSignedInDevice();
-    pauseVerification(services);
-    await launchApp(services);
-    await openPremiumBook();
-    await pressAndWait(BUY_LABEL);
-    return services.inMemoryServer;
-  }
+test("a member whose clock is past the expiry is asked to check the phone's date", async () => {
+  const services = await launchWithMembership('2027-02-08T01:00:00.000Z');
+  const clock = { ...services.clock, getNowMs: () => Date.now() + 60 * DAY_MS };
+  await restartApp({ ...services, clock });
+  await openPremiumBook();
 
-  test('shows its progress', async () => {
-    await purchaseWithPausedVerifier();
+  await pressAndWait(BUY_LABEL);
 
-    expect(screen.getByRole('button', { name: '正在验证' })).toBeBusy();
-  });
-
-  test('ends through the WebSocket before the next poll', async () => {
-    const server = await purchaseWithPausedVerifier();
-
-    server.grantPremium(EMAIL);
-    await waitForDelivery();
-
-    expect(screen.getByText('会员已生效')).toBeOnTheScreen();
-  });
-
-  test('is reported as slow after 30 seconds', async () => {
-    await purchaseWithPausedVerifier();
-
-    await advanceTime(30_000);
-
-    expect(screen.getByText('验证比平时慢')).toBeOnTheScreen();
-  });
-
-  test('reports a rejected receipt', async () => {
-    const { billing } = await openPaywall();
-    jest.spyOn(billing, 'purchase').mockResolvedValue({
-      outcome: 'success',
-      entitlement: { productId: YEARLY_PRODUCT_ID, expiresAt: '2028-01-08', receipt: 'invalid' },
-    });
-
-    await pressAndWait(BUY_LABEL);
-    await advanceTime(1000);
-
-    expect(screen.getByText('这笔购买没有通过验证')).toBeOnTheScreen();
-  });
-});
-
-describe('a paid purchase whose upload failed', () => {
-  async function purchaseWithFailedUpload() {
-    const services = await openPaywall();
-    services.inMemoryServer.setFaults({ errorStatus: 500, pathPattern: /billing/ });
-    await pressAndWait(BUY_LABEL);
-    services.inMemoryServer.setFaults({});
-    return services;
-  }
-
-  test('cannot be bought a second time', async () => {
-    await purchaseWithFailedUpload();
-
-    expect(screen.getByText('已付款，还差一步验证')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: BUY_LABEL })).toBeNull();
-  });
-
-  test('is uploaded by a retry', async () => {
-    await purchaseWithFailedUpload();
-
-    await pressAndWait('重新验证');
-
-    expect(screen.getByText(UNLOCKED_BOOK_TEXT)).toBeOnTheScreen();
-  });
-
-  test('is uploaded after a restart, without the store', async () => {
-    const services = await purchaseWithFailedUpload();
-    services.billing.setOutcome('unavailable');
-
-    await restartApp(services);
-    await openPremiumBook();
-
-    expect(screen.getByText(UNLOCKED_BOOK_TEXT)).toBeOnTheScreen();
-  });
+  expect(screen.getByText('如果仍未解锁，请检查手机的日期。')).toBeOnTheScreen();
 });
 
 describe('a signed-out learner', () => {

@@ -8,14 +8,8 @@ import { Typography } from '../../components/Typography';
 import { isAwaitingVerification, type PurchaseStatus } from '../../domain/purchase';
 import { useAppDispatch } from '../../store/hooks';
 import { retryVerification } from '../../store/premium/entitlementThunks';
-import { PURCHASE_NOTICES } from './purchaseNotices';
+import { PROGRESS_LABELS, PURCHASE_NOTICES } from './purchaseNotices';
 import { PERIOD_LABELS, type PlansState } from './usePlans';
-
-const PROGRESS_LABELS: Partial<Record<PurchaseStatus, string>> = {
-  purchasing: '正在购买',
-  restoring: '正在恢复购买',
-  verifying: '正在验证',
-};
 
 interface PurchaseFooterProps {
   status: PurchaseStatus;

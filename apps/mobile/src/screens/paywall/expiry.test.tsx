@@ -4,6 +4,7 @@ import { YEARLY_PRODUCT_ID } from '../../../dev/fakes/billing';
 import { buildCard } from '../../../dev/testing/builders';
 import { listSampleWords, startFakeTime } from '../../../dev/testing/device';
 import {
+  BUY_LABEL,
   launchWithMembership,
   openPremiumBook,
   pressAndWait,
@@ -60,7 +61,7 @@ test('the cards are kept, and are due again after a new purchase', async () => {
   expect(screen.queryByText(/3 个待复习/)).toBeNull();
 
   await pressAndWait('开通');
-  await pressAndWait('购买 · ¥98 / 年');
+  await pressAndWait(BUY_LABEL);
 
   expect(screen.getByText(/3 个待复习/)).toBeOnTheScreen();
 });

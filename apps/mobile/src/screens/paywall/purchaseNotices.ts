@@ -11,6 +11,12 @@ import type { ComponentProps } from 'react';
 import type { Notice } from '../../components/Notice';
 import type { PurchaseStatus } from '../../domain/purchase';
 
+export const PROGRESS_LABELS: Partial<Record<PurchaseStatus, string>> = {
+  purchasing: '正在购买',
+  restoring: '正在恢复购买',
+  verifying: '正在验证',
+};
+
 /** Null for a status that the pressed control shows by itself. */
 export const PURCHASE_NOTICES = {
   idle: null,
@@ -23,11 +29,12 @@ export const PURCHASE_NOTICES = {
     message: '验证通常只要几秒，离开也不影响。',
   },
   succeeded: { icon: CircleCheck, tone: 'primary', title: '会员已生效' },
+  // The Paywall closes for a member, so this shows only when the device's clock is past the expiry.
   alreadyMember: {
     icon: CircleCheck,
     tone: 'primary',
     title: '这个账号已经是会员',
-    message: '不需要再次购买。',
+    message: '如果仍未解锁，请检查手机的日期。',
   },
   approvalPending: {
     icon: Hourglass,

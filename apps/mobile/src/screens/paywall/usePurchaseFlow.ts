@@ -29,9 +29,15 @@ export function usePurchaseFlow(): PurchaseFlow {
   const userId = useAppSelector(selectUser)?.id;
   const [lastRequest, setLastRequest] = useState<{ buyerId: string; status: StoreStatus }>();
   const deferredRequestRef = useRef<StoreRequest | null>(null);
+  const isSendingRef = useRef(false);
 
   const sendRequest = useCallback(
     async (request: StoreRequest, buyerId: string) => {
+      // The second press of a double tap can arrive before the render that disables the button.
+      if (isSendingRef.current) {
+        return;
+      }
+      isSendingRef.current = true;
       const { running, failed } = REQUEST_STATUSES[request.kind];
       const thunk =
         request.kind === 'purchase'
@@ -43,6 +49,7 @@ export function usePurchaseFlow(): PurchaseFlow {
         .catch((error): StoreStatus =>
           error instanceof StoreUnavailableError ? 'storeUnavailable' : failed,
         );
+      isSendingRef.current = false;
       setLastRequest({ buyerId, status });
     },
     [store],

@@ -2,6 +2,7 @@ import type { Paper, PaperSummary } from '../../api/generated/types.gen';
 import { fetchPaper, fetchPaperCatalog } from '../../api/papers';
 import type { KeyValueStorage } from '../../services/storage';
 import { readCachedValue, writeCachedValue } from '../content/contentCache';
+import { sendPremiumRequest } from '../premium/sendPremiumRequest';
 import type { AppThunk } from '../types';
 import { selectDraft } from './paperSelectors';
 
@@ -32,8 +33,8 @@ export function downloadPaperCatalog(): AppThunk<Promise<PaperSummary[]>> {
  * replaced while it has a draft, so an attempt ends on the version that it started on.
  */
 export function downloadPaper(paperId: string): AppThunk<Promise<Paper | null>> {
-  return async (_dispatch, getState, { api, services: { cacheStorage } }) => {
-    const paper = await fetchPaper(api, paperId);
+  return async (dispatch, getState, { services: { cacheStorage } }) => {
+    const paper = await dispatch(sendPremiumRequest((api) => fetchPaper(api, paperId)));
     const cachedPaper = readCachedPaper(cacheStorage, paperId);
     if (cachedPaper !== null && selectDraft(getState(), paperId) !== undefined) {
       return cachedPaper;

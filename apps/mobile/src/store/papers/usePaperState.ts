@@ -3,11 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import { toRequestFailure } from '../../api/errors';
 import type { Paper } from '../../api/generated/types.gen';
 import { useServices } from '../../services/ServicesContext';
+import { selectUser } from '../account/accountSlice';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { selectIsPremium } from '../premium/premiumSlice';
 import { downloadPaper, readCachedPaper } from './paperCache';
 
 export type UnavailablePaperState =
+  | { status: 'signedOut' }
   | { status: 'locked' }
   | { status: 'loading' }
   | { status: 'failed'; code: string; retryDownload: () => void };
@@ -22,6 +24,7 @@ export function usePaperState(paperId: string, { checksForUpdate = false } = {})
   const dispatch = useAppDispatch();
   const { cacheStorage } = useServices();
   const isPremium = useAppSelector(selectIsPremium);
+  const isSignedIn = useAppSelector(selectUser) !== null;
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['paper', paperId],
     queryFn: () => dispatch(downloadPaper(paperId)),
@@ -32,7 +35,7 @@ export function usePaperState(paperId: string, { checksForUpdate = false } = {})
   });
 
   if (!isPremium) {
-    return { status: 'locked' };
+    return { status: isSignedIn ? 'locked' : 'signedOut' };
   }
   if (data) {
     return { status: 'ready', paper: data };

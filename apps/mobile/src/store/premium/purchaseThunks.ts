@@ -1,7 +1,7 @@
 import { fetchEntitlement } from '../../api/billing';
 import type { StoreOutcome } from '../../domain/purchase';
 import type { AppThunk } from '../types';
-import { writeUnresolvedBuyerId } from './buyerStorage';
+import { readUnresolvedBuyerId, writeUnresolvedBuyerId } from './buyerStorage';
 import { queueReceipt } from './entitlementThunks';
 import { entitlementReceived } from './premiumSlice';
 
@@ -18,18 +18,20 @@ export function purchasePlan(productId: string, buyerId: string): AppThunk<Promi
       return 'alreadyMember';
     }
 
+    // The app can be killed after the store has charged and before `purchase` resolves.
+    const previousBuyerId = readUnresolvedBuyerId(services);
+    writeUnresolvedBuyerId(services, buyerId);
     const result = await services.billing.purchase(productId);
     switch (result.outcome) {
       case 'success':
         dispatch(queueReceipt(result.entitlement, buyerId));
         return 'receiptQueued';
       case 'pending':
-        writeUnresolvedBuyerId(services, buyerId);
         return 'approvalPending';
       case 'cancelled':
-        return 'cancelled';
       case 'failed':
-        return 'purchaseFailed';
+        writeUnresolvedBuyerId(services, previousBuyerId);
+        return result.outcome === 'cancelled' ? 'cancelled' : 'purchaseFailed';
     }
   };
 }

@@ -252,3 +252,45 @@ describe("the store's receipt", () => {
     expect(countRequests(device.services, RECEIPTS_PATH)).toBe(0);
   });
 });
+
+describe('a purchase that a kill interrupted', () => {
+  async function killDuringPayment() {
+    const device = await createSignedInDevice();
+    const { billing } = device.services;
+    jest.spyOn(billing, 'purchase').mockReturnValueOnce(new Promise(() => {}));
+    purchaseYearlyPlan(device);
+    await advanceTime(0);
+    await billing.purchase(YEARLY_PRODUCT_ID);
+    return restartDevice(device);
+  }
+
+  test('is uploaded at the next launch', async () => {
+    const device = await startUpdates(await killDuringPayment());
+
+    expect(getIsPremium(device)).toBe(true);
+  });
+
+  test('is not uploaded for another account', async () => {
+    const device = await killDuringPayment();
+    await switchAccount(device, OTHER_EMAIL);
+
+    await startUpdates(device);
+
+    expect(countRequests(device.services, RECEIPTS_PATH)).toBe(0);
+  });
+});
+
+test("a cancelled purchase does not take over another account's pending purchase", async () => {
+  const device = await startUpdates();
+  const { billing } = device.services;
+  billing.setOutcome('pending');
+  await purchaseYearlyPlan(device);
+  await switchAccount(device, OTHER_EMAIL);
+  billing.setOutcome('cancelled');
+  await purchaseYearlyPlan(device);
+  billing.completePendingPurchase();
+
+  await returnToForeground(device.services);
+
+  expect(countRequests(device.services, RECEIPTS_PATH)).toBe(0);
+});
