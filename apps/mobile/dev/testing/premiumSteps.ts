@@ -2,8 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { DeviceSetup } from './device';
-import { suspendApp } from './focusSteps';
-import { advanceTime, launchApp, pressButton, pressTab } from './renderApp';
+import { advanceTime, launchApp, pressButton, pressTab, suspendApp } from './renderApp';
 import { createSignedInDevice, EMAIL } from './syncSteps';
 
 export const BUY_LABEL = '购买 · ¥98 / 年';

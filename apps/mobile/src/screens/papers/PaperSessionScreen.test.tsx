@@ -1,14 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { readStoredState, startFakeTime } from '../../../dev/testing/device';
-import { suspendApp } from '../../../dev/testing/focusSteps';
 import {
   chooseOption,
   confirmSectionEnd,
   startNextSection,
   startPaper,
 } from '../../../dev/testing/paperSteps';
-import { advanceTime, pressButton } from '../../../dev/testing/renderApp';
+import { advanceTime, pressButton, suspendApp } from '../../../dev/testing/renderApp';
 import { EMAIL } from '../../../dev/testing/syncSteps';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
 import { selectPaperAttempts, selectStudyLogs } from '../../store/records/recordSelectors';

@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { readStoredState, startFakeTime } from '../../../dev/testing/device';
-import { suspendApp } from '../../../dev/testing/focusSteps';
 import { buildAttemptRecords, buildPaper } from '../../../dev/testing/paperBuilders';
 import {
   chooseOption,
@@ -10,7 +9,7 @@ import {
   startNextSection,
   startPaper,
 } from '../../../dev/testing/paperSteps';
-import { advanceTime, pressButton, restartApp } from '../../../dev/testing/renderApp';
+import { advanceTime, pressButton, restartApp, suspendApp } from '../../../dev/testing/renderApp';
 import { MINUTE_MS } from '../../domain/time';
 
 async function leaveSession() {
