@@ -179,8 +179,15 @@ test('Paper with long text', async ({ page, openApp, captureScreen }) => {
   await pressButtons(page, '下一题', '答题卡');
   await captureScreen('paper-answer-sheet');
 
-  await app.advanceClock(400 * DAY_MS);
+  await app.evaluate(({ server }) =>
+    server.grantPremium('premium@kotoha.test', '2027-01-01T00:00:00.000Z'),
+  );
+  await expect(page.getByText('这是会员试卷').last()).toBeVisible();
   await captureScreen('paper-locked');
+
+  await app.advanceClock(400 * DAY_MS);
+  await expect(page.getByRole('button', { name: '重新登录' })).toBeVisible();
+  await captureScreen('paper-signed-out');
 });
 
 test('Paper result', async ({ page, openApp, captureScreen }) => {

@@ -81,7 +81,7 @@ describe("the learner's own rank", () => {
   test.each([
     [{ 春: 40 }, '你还没有名次'],
     [{ 春: 40, 小叶: 41 }, '最高 41 分 · 暂列榜首'],
-    [{ 春: 40, 夏: 30, 小叶: 12 }, '最高 12 分 · 31 分可超过上一名'],
+    [{ 春: 40, 夏: 30, 小叶: 12 }, '最高 12 分 · 再多 19 分就能反超'],
   ])('with the scores %j reads %s', async (scores, expectedText) => {
     await openWithScores(scores);
 
@@ -94,7 +94,7 @@ describe("the learner's own rank", () => {
     await openWithScores({ ...Object.fromEntries(rivalScores), 小叶: 12 });
 
     expect(screen.getByText('我排第 53 名')).toBeOnTheScreen();
-    expect(screen.getByText('最高 12 分 · 52 分可上榜')).toBeOnTheScreen();
+    expect(screen.getByText('最高 12 分 · 再多 40 分就能上榜')).toBeOnTheScreen();
   });
 });
 

@@ -6,7 +6,7 @@ import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
-import { getFailureMessage, toRequestFailure } from '../../api/errors';
+import { toRequestFailure } from '../../api/errors';
 import type { LeaderboardPeriod } from '../../api/leaderboard';
 import { IconButton } from '../../components/IconButton';
 import { ListSkeleton } from '../../components/ListSkeleton';
@@ -31,7 +31,7 @@ const PERIOD_OPTIONS: Option<LeaderboardPeriod>[] = [
 ];
 
 const PERIOD_TEXTS = {
-  week: { rule: '取本周最高分，北京时间周一 0 点重排', emptyTitle: '本周还没有人上榜' },
+  week: { rule: '取本周最高分，北京时间每周一 0 点重置', emptyTitle: '本周还没有人上榜' },
   all: { rule: '取每个人的历史最高分', emptyTitle: '还没有人上榜' },
 };
 
@@ -62,7 +62,7 @@ export function LeaderboardScreen(): ReactElement {
           icon={Lock}
           tone="warning"
           title="排行榜需要会员"
-          message="挑战成绩都会保留，开通后就能看到名次。"
+          message="成绩都会保留，开通后即可查看名次。"
           action={{ label: '开通会员', onPress: () => navigation.navigate('Paywall', {}) }}
         />
       )}
@@ -85,7 +85,7 @@ function Ranking({ period }: { period: LeaderboardPeriod }): ReactElement {
             <Notice
               icon={CloudOff}
               title="名次可能不是最新的"
-              message={getFailureMessage(failure)}
+              message={isOnline ? '暂时连不上服务器' : '联网后会自动更新'}
               action={{ label: '重试', onPress: refetch }}
             />
           </View>

@@ -26,7 +26,7 @@ export function OwnRankBar({ leaderboard, onChallenge }: OwnRankBarProps): React
         )}
         <Typography variant="caption" color="muted">
           {ownEntry === null
-            ? '完成一次限时挑战就有了'
+            ? '完成一次挑战即可参与排名'
             : `最高 ${ownEntry.score} 分 · ${describeNextRank(ownEntry, entries)}`}
         </Typography>
       </View>

@@ -24,7 +24,7 @@ export function RankingList({ entries, periodRule }: RankingListProps): ReactEle
       ListHeaderComponent={<Podium entries={entries} />}
       ListFooterComponent={
         <Typography variant="caption" color="muted" className="pt-5 text-center">
-          {`${periodRule}\n显示前 50 名，同分时先达到的在前`}
+          {`${periodRule}\n显示前 50 名，同分按达成时间排序`}
         </Typography>
       }
     />

@@ -21,7 +21,7 @@ export function LeaveGuard({ onLeave }: { onLeave: () => void }): ReactElement {
       isVisible={preventedAction !== null}
       onClose={() => setPreventedAction(null)}
       title="离开后计时不会暂停"
-      message="答案已经保存，在时间用完前回来就能接着做。"
+      message="答案已保存，时间用完前可以回来继续。"
       cancelLabel="继续作答"
       confirmLabel="暂时离开"
       onConfirm={leaveScreen}

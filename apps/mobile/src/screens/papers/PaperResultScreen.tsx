@@ -1,11 +1,12 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Paper } from '../../api/generated/types.gen';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
@@ -38,6 +39,7 @@ export function PaperResultScreen({
         <StatusView
           icon={FileX}
           title="找不到这次成绩"
+          message="它属于之前登录的账号。"
           action={{ label: '返回', onPress: navigation.goBack }}
         />
       </Screen>
@@ -78,7 +80,7 @@ function AttemptPicker({ attempt }: AttemptProps): ReactElement | null {
   }
   return (
     <>
-      <Button label="历次成绩" variant="text" size="compact" onPress={() => setIsVisible(true)} />
+      <IconButton icon={RotateCcwClock} label="历次成绩" onPress={() => setIsVisible(true)} />
       <Sheet title="历次成绩" isVisible={isVisible} onClose={() => setIsVisible(false)}>
         <AttemptRows attempts={attempts} openAttemptId={attempt.id} onSelect={openAttempt} />
       </Sheet>

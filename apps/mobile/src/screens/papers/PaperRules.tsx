@@ -9,7 +9,7 @@ import { Typography } from '../../components/Typography';
 
 const RULES = [
   { icon: Timer, title: '分科目计时', detail: '时间到自动结束，科目之间可以休息' },
-  { icon: Save, title: '答案随时保存', detail: '中途离开可以接着做，但计时不会暂停' },
+  { icon: Save, title: '答案随时保存', detail: '可以中途离开，但计时不会暂停' },
   { icon: ListChecks, title: '交卷后看解析', detail: '每题 1 分，未作答不得分' },
 ];
 

@@ -15,6 +15,7 @@ import { selectAttemptsOfPaper, selectDraft } from '../../store/papers/paperSele
 import { draftRemoved } from '../../store/papers/papersSlice';
 import { startSection } from '../../store/papers/paperThunks';
 import { usePaperState } from '../../store/papers/usePaperState';
+import { useIsCompact } from '../common/useIsCompact';
 import { AttemptRows } from './AttemptRows';
 import { PaperCover } from './PaperCover';
 import { KIND_LABELS } from './paperLabels';
@@ -59,11 +60,12 @@ export function PaperStartScreen({ route }: StaticScreenProps<{ paperId: string 
 }
 
 function PaperHeader({ paper }: { paper: Paper }): ReactElement {
+  const titleVariant = useIsCompact() ? 'title' : 'large';
   return (
     <View className="flex-row items-center gap-4">
       <PaperCover level={paper.level} size="large" />
       <View className="flex-1 gap-1">
-        <Typography role="heading" variant="large">
+        <Typography role="heading" variant={titleVariant}>
           {paper.title}
         </Typography>
         <Typography color="secondary">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { PaperQuestion } from '../../api/generated/types.gen';
 import { Touchable } from '../../components/Touchable';
 import { hasChineseOptions } from '../../domain/paperText';
+import { useIsCompact } from '../common/useIsCompact';
 import { NumberMarker } from './NumberMarker';
 import { PaperText } from './PaperText';
 
@@ -21,10 +22,12 @@ export function QuestionOptions({
   chosenIndex,
   onChoose,
 }: QuestionOptionsProps): ReactElement {
+  const isCompact = useIsCompact();
+  const sizeClasses = isCompact ? 'min-h-[50px] py-2' : 'min-h-[60px] py-3';
   const isChinese = hasChineseOptions(question);
   const hasLongOption = question.options.some((option) => option.length > MAX_SHORT_OPTION_LENGTH);
   return (
-    <View role="radiogroup" aria-label="选项" className="gap-3">
+    <View role="radiogroup" aria-label="选项" className={isCompact ? 'gap-2' : 'gap-3'}>
       {question.options.map((option, index) => {
         const isChosen = index === chosenIndex;
         const colorClasses = isChosen
@@ -38,7 +41,7 @@ export function QuestionOptions({
             aria-checked={isChosen}
             accessibilityLanguage={isChinese ? 'zh-CN' : 'ja-JP'}
             onPress={() => onChoose(index)}
-            className={`min-h-[60px] flex-row items-center gap-3 rounded-card border px-4 py-3 ${colorClasses}`}
+            className={`flex-row items-center gap-3 rounded-card border px-4 ${sizeClasses} ${colorClasses}`}
           >
             <NumberMarker value={index + 1} variant={isChosen ? 'primary' : 'neutral'} />
             <PaperText

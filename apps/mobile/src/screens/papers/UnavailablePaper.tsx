@@ -64,7 +64,14 @@ function UnavailableStatus({ paperId, state }: UnavailablePaperProps): ReactElem
   }
   if (state.code === 'not_found') {
     const action = { label: '知道了', onPress: dismissPaper };
-    return <StatusView icon={FileX} title="这份试卷已下架" action={action} />;
+    return (
+      <StatusView
+        icon={FileX}
+        title="这份试卷已下架"
+        message="可以在试卷列表里换一份来做。"
+        action={action}
+      />
+    );
   }
   return <FailureView failure={state} title="试卷下载失败" onRetry={state.retryDownload} />;
 }

@@ -10,6 +10,7 @@ import { Emphasis, Typography } from '../../components/Typography';
 import { isAwaitingVerification, isPurchaseInProgress } from '../../domain/purchase';
 import { selectUser } from '../../store/account/accountSlice';
 import { useAppSelector } from '../../store/hooks';
+import { useIsCompact } from '../common/useIsCompact';
 import { BenefitList } from './BenefitList';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseFooter } from './PurchaseFooter';
@@ -23,6 +24,9 @@ export function MembershipOffer(): ReactElement {
   const { status, startRequest } = usePurchaseFlow();
   const isInProgress = isPurchaseInProgress(status);
   const verificationNotice = isAwaitingVerification(status) ? PURCHASE_NOTICES[status] : null;
+  const hasFooterNotice = verificationNotice === null && PURCHASE_NOTICES[status] !== null;
+  // A short screen has no room for the benefits, the plans and the footer's notice together.
+  const areBenefitsHidden = useIsCompact() && hasFooterNotice && plansState.status === 'ready';
   return (
     <>
       <TopBar onClose={navigation.goBack}>
@@ -42,7 +46,7 @@ export function MembershipOffer(): ReactElement {
           </Typography>
           <Typography color="secondary">会员到期后，学习记录仍会保留</Typography>
         </View>
-        <BenefitList />
+        {!areBenefitsHidden && <BenefitList />}
         <View className="pt-1">
           {verificationNotice === null ? (
             <PlanPicker state={plansState} isDisabled={isInProgress} />
@@ -75,7 +79,7 @@ function BuyerAccount(): ReactElement {
   return (
     <Touchable onPress={() => navigation.navigate('SignIn')} className="min-h-11 justify-center">
       <Typography variant="caption" color="muted" className="text-center">
-        会员跟随账号，已经开通过？<Emphasis>登录</Emphasis>
+        已经开通过会员？<Emphasis>登录</Emphasis>
       </Typography>
     </Touchable>
   );
