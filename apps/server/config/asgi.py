@@ -9,12 +9,12 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 django_application = get_asgi_application()
 
 # These modules import models, so Django must be set up first.
-from config.middleware import BodySizeLimitMiddleware  # noqa: E402
+from config.middleware import ContentLengthMiddleware  # noqa: E402
 from progress.consumers import UpdatesConsumer  # noqa: E402
 
 application = ProtocolTypeRouter(
     {
-        "http": BodySizeLimitMiddleware(django_application),
+        "http": ContentLengthMiddleware(django_application),
         # No origin check is needed: a connection authenticates with a token, never a cookie.
         "websocket": URLRouter(
             # django-stubs types path() for HTTP views only.

@@ -1,6 +1,8 @@
+"""Refuses requests that Django or PostgreSQL would mishandle."""
+
 from collections.abc import Callable
 
-from asgiref.typing import ASGIReceiveCallable, ASGIReceiveEvent, ASGISendCallable, HTTPScope
+from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, HTTPScope
 from django.conf import settings
 from django.core.handlers.asgi import ASGIHandler
 from django.http import HttpRequest, HttpResponse
@@ -10,11 +12,11 @@ from config.errors import ApiError
 # Editors upload book files in the admin.
 MAX_ADMIN_BODY_BYTES = 32 * 1024 * 1024
 
-Handler = Callable[[HttpRequest], HttpResponse]
+RequestHandler = Callable[[HttpRequest], HttpResponse]
 
 
-class BodySizeLimitMiddleware:
-    """Refuses an oversized body before Django, which writes it all to disk before any check."""
+class ContentLengthMiddleware:
+    """Checks the size of a body before Django, which writes it all to disk before any check."""
 
     def __init__(self, application: ASGIHandler) -> None:
         self.application = application
@@ -22,28 +24,25 @@ class BodySizeLimitMiddleware:
     async def __call__(
         self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
     ) -> None:
-        is_admin = scope["path"].startswith("/admin/")
-        max_bytes = MAX_ADMIN_BODY_BYTES if is_admin else settings.DATA_UPLOAD_MAX_MEMORY_SIZE
-        declared_bytes = int(dict(scope["headers"]).get(b"content-length", 0))
-        received_bytes = 0
-
-        async def receive_within_limit() -> ASGIReceiveEvent:
-            nonlocal received_bytes
-            if declared_bytes <= max_bytes:
-                message = await receive()
-                if message["type"] == "http.request":
-                    received_bytes += len(message["body"])
-                if received_bytes <= max_bytes:
-                    return message
-            raise ApiError("payload_too_large", f"The request body exceeds {max_bytes} bytes.")
-
-        try:
-            await self.application(scope, receive_within_limit, send)
-        except ApiError as error:
+        if error := _find_content_length_error(scope):
             await self.application.send_response(error.build_response(), send)
+        else:
+            await self.application(scope, receive, send)
 
 
-def reject_nul_in_url(get_response: Handler) -> Handler:
+def _find_content_length_error(scope: HTTPScope) -> ApiError | None:
+    headers = dict(scope["headers"])
+    if b"transfer-encoding" in headers:
+        # DRF reads a chunked body as empty, so a push would be acknowledged without being stored.
+        return ApiError("invalid_request", "A request body requires the Content-Length header.")
+    is_admin = scope["path"].startswith("/admin/")
+    max_bytes = MAX_ADMIN_BODY_BYTES if is_admin else settings.DATA_UPLOAD_MAX_MEMORY_SIZE
+    if int(headers.get(b"content-length", 0)) > max_bytes:
+        return ApiError("payload_too_large", f"The request body exceeds {max_bytes} bytes.")
+    return None
+
+
+def reject_nul_in_url(get_response: RequestHandler) -> RequestHandler:
     """PostgreSQL refuses NUL in text, so a lookup by such a URL parameter would fail with 500."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:

@@ -1,12 +1,10 @@
-from collections.abc import Callable
-
 from django.http import HttpRequest, HttpResponse
 from django.utils import timezone, translation
 
-Handler = Callable[[HttpRequest], HttpResponse]
+from config.middleware import RequestHandler
 
 
-def localize_admin(get_response: Handler) -> Handler:
+def localize_admin(get_response: RequestHandler) -> RequestHandler:
     """Show the admin in Chinese. LANGUAGE_CODE would also translate the API's error details."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:

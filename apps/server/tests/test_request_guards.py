@@ -1,3 +1,4 @@
+import json
 import socket
 
 import pytest
@@ -6,7 +7,7 @@ from websockets import ConnectionClosed
 
 from config.tests.helpers import get_error
 from dev.local_deployment import TIMEOUT_SECONDS
-from dev.sample_records import build_custom_word
+from dev.sample_records import build_card, build_custom_word
 from tests.helpers import open_socket, receive_message
 
 
@@ -62,10 +63,14 @@ def test_oversized_content_length_is_refused_before_the_body_is_sent(server):
         assert connection.recv(12) == b"HTTP/1.1 413"
 
 
-def test_oversized_chunked_body_returns_413(http_client):
-    response = http_client.post("/sync/push", content=iter([b" " * 1024 * 1024] * 6))
+def test_chunked_push_is_refused(http_client):
+    chunks = iter([json.dumps({"cards": [build_card()]}).encode()])
 
-    assert get_error(response) == (413, "payload_too_large")
+    response = http_client.post(
+        "/sync/push", content=chunks, headers={"Content-Type": "application/json"}
+    )
+
+    assert get_error(response) == (400, "invalid_request")
 
 
 def test_push_of_maximum_length_words_is_within_the_size_limit(http_client):
