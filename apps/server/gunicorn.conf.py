@@ -1,5 +1,8 @@
 """Read by `gunicorn` when it starts in this directory."""
 
+import gc
+from importlib import import_module
+
 from config.environment import get_integer, get_string
 
 wsgi_app = "config.asgi:application"
@@ -14,3 +17,13 @@ forwarded_allow_ips = get_string("TRUSTED_PROXY_IPS", "")
 keepalive = 75
 
 control_socket_disable = True
+
+
+def post_worker_init(worker: object) -> None:
+    """Runs in each worker before it accepts a connection."""
+    # Django would import the views during the first request, and delay every concurrent one.
+    import_module("config.urls")
+    # A full garbage collection pauses all requests. This excludes the imported modules from it.
+    gc.freeze()
+    # One request allocates more objects than the default threshold.
+    gc.set_threshold(20_000)
