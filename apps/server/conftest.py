@@ -10,9 +10,11 @@ from accounts.models import User
 
 @pytest.fixture(autouse=True)
 def isolated_services(settings, tmp_path):
-    """Give each test its own Redis keys and media directory, and run Celery tasks in process."""
+    """Give each test its own cache keys and media directory, and run Celery tasks in process."""
     prefix = f"test-{uuid.uuid4().hex}"
-    settings.CACHES = {"default": {**settings.CACHES["default"], "KEY_PREFIX": prefix}}
+    settings.CACHES = {
+        alias: {**cache, "KEY_PREFIX": prefix} for alias, cache in settings.CACHES.items()
+    }
     layer = settings.CHANNEL_LAYERS["default"]
     settings.CHANNEL_LAYERS = {
         "default": {**layer, "CONFIG": {**layer["CONFIG"], "prefix": prefix}}
@@ -36,7 +38,9 @@ def user(db):
 
 @pytest.fixture
 def other_user(db):
-    return User.objects.create_user("other@example.com")
+    return User.objects.create(
+        id=uuid.UUID("ab12cd34-0000-4000-8000-000000000000"), email="other@example.com"
+    )
 
 
 @pytest.fixture
@@ -58,3 +62,8 @@ def client_factory(db):
 @pytest.fixture
 def user_client(client_factory, user):
     return client_factory(user)
+
+
+@pytest.fixture
+def other_client(client_factory, other_user):
+    return client_factory(other_user)

@@ -21,6 +21,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: not_authenticated, token_not_valid, user_not_found
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: throttled
   /auth/code:
     post:
       operationId: requestLoginCode
@@ -91,6 +97,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: token_not_valid, user_not_found
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: throttled
   /auth/verify:
     post:
       operationId: verifyLoginCode
@@ -193,8 +205,6 @@ paths:
       description: Return every book in catalog order.
       tags:
       - books
-      security:
-      - {}
       responses:
         '200':
           content:
@@ -224,7 +234,6 @@ paths:
       - books
       security:
       - jwtAuth: []
-      - {}
       responses:
         '200':
           content:
@@ -256,6 +265,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: not_found
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: throttled
         '503':
           content:
             application/json:
@@ -284,6 +299,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: not_authenticated, token_not_valid, user_not_found
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: throttled
   /health:
     get:
       operationId: getHealth
@@ -347,6 +368,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: premium_required
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: throttled
   /paper-catalog:
     get:
       operationId: getPaperCatalog
@@ -354,8 +381,6 @@ paths:
         first.
       tags:
       - paper-catalog
-      security:
-      - {}
       responses:
         '200':
           content:
@@ -394,6 +419,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: premium_required
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: throttled
   /papers/{id}:
     get:
       operationId: getPaper
@@ -433,6 +464,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: not_found
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: throttled
   /sync/pull:
     get:
       operationId: pullChanges
@@ -468,6 +505,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: not_authenticated, token_not_valid, user_not_found
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: throttled
   /sync/push:
     post:
       operationId: pushChanges
@@ -507,6 +550,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: payload_too_large
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: throttled
 components:
   schemas:
     ApiError:
@@ -538,7 +587,6 @@ components:
       - refreshToken
       - user
     BookCategory:
-      type: string
       enum:
       - textbook
       - jlpt
@@ -546,6 +594,7 @@ components:
       - exam203
       - jtest
       - daily
+      type: string
     BookPlan:
       type: object
       properties:
@@ -719,9 +768,9 @@ components:
       - productId
       - source
     EntitlementSource:
-      type: string
       enum:
       - store
+      type: string
     FocusSession:
       type: object
       properties:
@@ -762,13 +811,13 @@ components:
       required:
       - status
     JlptLevel:
-      type: string
       enum:
       - N5
       - N4
       - N3
       - N2
       - N1
+      type: string
     Leaderboard:
       type: object
       properties:
@@ -929,10 +978,10 @@ components:
       - submittedAt
       - updatedAt
     PaperKind:
-      type: string
       enum:
       - past
       - practice
+      type: string
     PaperQuestion:
       type: object
       properties:
@@ -1049,11 +1098,11 @@ components:
       required:
       - status
     ReceiptStatus:
-      type: string
       enum:
       - pending
       - verified
       - rejected
+      type: string
     ReceiptSubmission:
       type: object
       properties:

@@ -1,3 +1,6 @@
+from collections.abc import Sequence
+from typing import Any
+
 from django.contrib import admin
 from django.contrib.auth.admin import UserAdmin as DjangoUserAdmin
 from django.db.models import QuerySet
@@ -8,7 +11,7 @@ from redis import RedisError
 from accounts.models import User
 from accounts.services import delete_account
 from config.errors import ApiError
-from config.rate_limits import enforce_rate_limit, get_client_address
+from config.rate_limits import enforce_shared_rate_limit, get_client_address
 
 
 def handle_admin_login(request: HttpRequest) -> HttpResponse:
@@ -18,8 +21,8 @@ def handle_admin_login(request: HttpRequest) -> HttpResponse:
             User.normalize_username(request.POST.get("username", ""))
         )
         try:
-            enforce_rate_limit("admin_login_per_address", get_client_address(request))
-            enforce_rate_limit("admin_login_per_email", email)
+            enforce_shared_rate_limit("admin_login_per_address", get_client_address(request))
+            enforce_shared_rate_limit("admin_login_per_email", email)
         except ApiError as error:
             message = f"登录尝试过于频繁，请在 {error.retry_after_seconds} 秒后重试。"
             return HttpResponse(message, status=429)
@@ -42,6 +45,12 @@ class UserAdmin(DjangoUserAdmin):  # type: ignore[type-arg]  # generic only in t
         ),
     )
     add_fieldsets = ((None, {"fields": ("email", "password1", "password2")}),)
+
+    def get_deleted_objects(
+        self, objs: Sequence[User] | QuerySet[User], request: HttpRequest
+    ) -> tuple[list[Any], dict[str, int], set[str], list[str]]:
+        """List only the users on the confirmation page. Django would load all of their records."""
+        return list(objs), {str(self.opts.verbose_name_plural): len(objs)}, set(), []
 
     def delete_model(self, request: HttpRequest, obj: User) -> None:
         delete_account(obj)

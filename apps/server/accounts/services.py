@@ -13,7 +13,7 @@ from accounts.login_codes import consume_login_code, create_login_code, purge_ex
 from accounts.models import LoginCode, User
 from accounts.tasks import send_login_code
 from config.errors import ApiError
-from config.rate_limits import enforce_rate_limit
+from config.rate_limits import enforce_process_rate_limit, enforce_shared_rate_limit
 
 
 @dataclass(frozen=True)
@@ -28,8 +28,8 @@ def request_login_code(email: str) -> None:
     with transaction.atomic():
         login_code = create_login_code(email)
         # Only requests past the resend interval count. Exceeding the limit keeps the earlier code.
-        enforce_rate_limit("login_code_per_email_hourly", email)
-        enforce_rate_limit("login_code_per_email_daily", email)
+        enforce_shared_rate_limit("login_code_per_email_hourly", email)
+        enforce_shared_rate_limit("login_code_per_email_daily", email)
     try:
         send_login_code.delay(str(login_code.request_id))
     except BrokerError:
@@ -63,6 +63,7 @@ def refresh_session(refresh_token: str) -> AuthSession:
         token = RefreshToken(refresh_token)  # type: ignore[arg-type]  # annotated as Token upstream
     except TokenError as error:
         raise ApiError("token_not_valid", "refreshToken is invalid or expired.") from error
+    enforce_process_rate_limit("token_refresh_per_user", token["user_id"])
     return create_session(get_token_user(token))
 
 

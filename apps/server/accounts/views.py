@@ -14,8 +14,8 @@ from accounts.serializers import (
     TokenPairSerializer,
     TokenRefreshSerializer,
 )
-from config.errors import AUTHENTICATION_ERRORS, describe_errors
-from config.rate_limits import enforce_rate_limit, get_client_address
+from config.errors import SIGNED_IN_ERRORS, TOKEN_ERRORS, describe_errors
+from config.rate_limits import enforce_shared_rate_limit, get_client_address
 
 
 class LoginCodeView(APIView):
@@ -34,7 +34,7 @@ class LoginCodeView(APIView):
         """Mail a six-digit login code. The response is the same with and without an account."""
         serializer = LoginCodeRequestSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        enforce_rate_limit("login_code_per_address", get_client_address(request))
+        enforce_shared_rate_limit("login_code_per_address", get_client_address(request))
         services.request_login_code(**serializer.validated_data)
         return Response({"resendAfterSeconds": RESEND_INTERVAL.seconds})
 
@@ -61,7 +61,7 @@ class VerificationView(APIView):
         """Exchange a login code for tokens. The first sign-in creates the account."""
         serializer = LoginCodeVerificationSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        enforce_rate_limit("verification_per_address", get_client_address(request))
+        enforce_shared_rate_limit("verification_per_address", get_client_address(request))
         session = services.verify_login_code(**serializer.validated_data)
         return Response(AuthSessionSerializer(session).data)
 
@@ -75,7 +75,7 @@ class TokenRefreshView(APIView):
         request=TokenRefreshSerializer,
         responses={
             200: TokenPairSerializer,
-            **describe_errors("invalid_request", "token_not_valid", "user_not_found"),
+            **describe_errors("invalid_request", *TOKEN_ERRORS),
         },
     )
     def post(self, request: Request) -> Response:
@@ -89,7 +89,7 @@ class TokenRefreshView(APIView):
 class AccountView(APIView):
     @extend_schema(
         operation_id="deleteAccount",
-        responses={204: None, **describe_errors(*AUTHENTICATION_ERRORS)},
+        responses={204: None, **describe_errors(*SIGNED_IN_ERRORS)},
     )
     def delete(self, request: AuthenticatedRequest) -> Response:
         """Erase the account and all of its records."""

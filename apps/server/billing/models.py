@@ -3,6 +3,10 @@ from django.db import models
 from django.utils import timezone
 
 
+class EntitlementSource(models.TextChoices):
+    STORE = "store"
+
+
 class Entitlement(models.Model):
     """The premium period of one user. The row is kept after `expires_at`."""
 

@@ -4,9 +4,11 @@ import hashlib
 from datetime import timedelta
 
 from django.conf import settings
+from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
+from accounts.services import lock_user
 from billing.models import Purchase, Receipt, ReceiptStatus
 from billing.tasks import verify_receipt
 from config.errors import ApiError
@@ -29,15 +31,17 @@ def submit_receipt(user: User, payload: str) -> Receipt:
     now = timezone.now()
     if receipt.queued_at is None or now - receipt.queued_at >= REVERIFICATION_INTERVAL:
         receipt.status = ReceiptStatus.PENDING
-        receipt.save(update_fields=["status"])
+        Receipt.objects.filter(id=receipt.id).update(status=receipt.status)
         verify_receipt.delay(receipt.id, payload)
         # Stored last, so that the next request queues the job again after a broker failure.
         Receipt.objects.filter(id=receipt.id).update(queued_at=now)
     return receipt
 
 
+@transaction.atomic
 def _get_or_create_receipt(user: User, digest: str) -> Receipt:
     """Only new receipts count toward the limit, because each costs a row and a store request."""
+    lock_user(user)
     receipts = Receipt.objects.filter(user=user)
     if receipt := receipts.filter(digest=digest).first():
         return receipt
@@ -48,5 +52,4 @@ def _get_or_create_receipt(user: User, digest: str) -> Receipt:
             f"The limit is {MAX_NEW_RECEIPTS_PER_HOUR} new receipts in an hour.",
             retry_after_seconds=window.seconds,
         )
-    receipt, _ = Receipt.objects.get_or_create(user=user, digest=digest)
-    return receipt
+    return Receipt.objects.create(user=user, digest=digest)

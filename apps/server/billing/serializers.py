@@ -1,23 +1,10 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from billing.models import Receipt, ReceiptStatus
+from billing.models import EntitlementSource, Receipt, ReceiptStatus
 
 MAX_RECEIPT_LENGTH = 200_000
-
-
-@extend_schema_field({"type": "string", "enum": ["store"]}, component_name="EntitlementSource")
-class EntitlementSourceField(serializers.CharField):
-    pass
-
-
-@extend_schema_field(
-    {"type": "string", "enum": ReceiptStatus.values}, component_name="ReceiptStatus"
-)
-class ReceiptStatusField(serializers.CharField):
-    pass
 
 
 class EntitlementSerializer(serializers.Serializer[dict[str, Any]]):
@@ -25,7 +12,7 @@ class EntitlementSerializer(serializers.Serializer[dict[str, Any]]):
     productId = serializers.CharField(source="product_id", allow_null=True)
     expiresAt = serializers.DateTimeField(source="expires_at", allow_null=True)
     # The metaclass removes declared fields from the class, so Field.source is not shadowed.
-    source = EntitlementSourceField()  # type: ignore[assignment]
+    source = serializers.ChoiceField(EntitlementSource.choices)  # type: ignore[assignment]
 
 
 class ReceiptSubmissionSerializer(serializers.Serializer[None]):
@@ -33,4 +20,4 @@ class ReceiptSubmissionSerializer(serializers.Serializer[None]):
 
 
 class ReceiptResultSerializer(serializers.Serializer[Receipt]):
-    status = ReceiptStatusField()
+    status = serializers.ChoiceField(ReceiptStatus.choices)

@@ -3,6 +3,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.requests import AuthenticatedRequest
+from billing.models import EntitlementSource
 from billing.receipts import submit_receipt
 from billing.serializers import (
     EntitlementSerializer,
@@ -10,13 +11,13 @@ from billing.serializers import (
     ReceiptSubmissionSerializer,
 )
 from billing.services import find_entitlement
-from config.errors import AUTHENTICATION_ERRORS, describe_errors
+from config.errors import SIGNED_IN_ERRORS, describe_errors
 
 
 class EntitlementView(APIView):
     @extend_schema(
         operation_id="getEntitlement",
-        responses={200: EntitlementSerializer, **describe_errors(*AUTHENTICATION_ERRORS)},
+        responses={200: EntitlementSerializer, **describe_errors(*SIGNED_IN_ERRORS)},
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """Return the user's entitlement. An expired one keeps `productId` and `expiresAt`."""
@@ -25,7 +26,7 @@ class EntitlementView(APIView):
             "premium": entitlement.is_active if entitlement else False,
             "product_id": entitlement.product_id if entitlement else None,
             "expires_at": entitlement.expires_at if entitlement else None,
-            "source": "store",
+            "source": EntitlementSource.STORE,
         }
         return Response(EntitlementSerializer(fields).data)
 
@@ -38,10 +39,9 @@ class ReceiptView(APIView):
             202: ReceiptResultSerializer,
             **describe_errors(
                 "invalid_request",
-                *AUTHENTICATION_ERRORS,
+                *SIGNED_IN_ERRORS,
                 "receipt_already_claimed",
                 "payload_too_large",
-                "throttled",
                 "billing_unavailable",
                 "service_unavailable",
             ),

@@ -7,6 +7,8 @@ from django.core.exceptions import ImproperlyConfigured
 from dotenv import load_dotenv
 
 BASE_DIR = Path(__file__).resolve().parent.parent
+# A shorter signing key can be recovered from any token by an offline search.
+MIN_SECRET_LENGTH = 32
 
 load_dotenv(BASE_DIR / ".env")
 
@@ -16,6 +18,15 @@ def get_string(name: str, default: str | None = None) -> str:
     value = os.environ.get(name) or default
     if value is None:
         raise ImproperlyConfigured(f"Environment variable {name} is required")
+    return value
+
+
+def get_secret(name: str) -> str:
+    value = get_string(name)
+    if len(value) < MIN_SECRET_LENGTH:
+        raise ImproperlyConfigured(
+            f"{name} must have at least {MIN_SECRET_LENGTH} characters, got {len(value)}"
+        )
     return value
 
 

@@ -1,21 +1,11 @@
 """The `{code, detail}` body of every error response."""
 
-import logging
-from collections.abc import Iterator
 from datetime import datetime
 from typing import Any, Literal
 
-from django.db import OperationalError
-from django.http import Http404, JsonResponse
+from django.http import JsonResponse
 from drf_spectacular.utils import OpenApiResponse
-from kombu.exceptions import OperationalError as BrokerError
-from redis import RedisError
-from rest_framework import exceptions, serializers
-from rest_framework.response import Response
-
-logger = logging.getLogger(__name__)
-
-MAX_DETAIL_LENGTH = 500
+from rest_framework import serializers
 
 ErrorCode = Literal[
     "invalid_request",
@@ -90,11 +80,10 @@ class ApiErrorSerializer(serializers.Serializer[ApiError]):
     retryAfterSeconds = serializers.IntegerField(source="retry_after_seconds", required=False)
 
 
-AUTHENTICATION_ERRORS: tuple[ErrorCode, ...] = (
-    "not_authenticated",
-    "token_not_valid",
-    "user_not_found",
-)
+# Any request that carries a token can fail with these.
+TOKEN_ERRORS: tuple[ErrorCode, ...] = ("token_not_valid", "user_not_found", "throttled")
+SIGNED_IN_ERRORS: tuple[ErrorCode, ...] = ("not_authenticated", *TOKEN_ERRORS)
+PREMIUM_ERRORS: tuple[ErrorCode, ...] = (*TOKEN_ERRORS, "premium_required")
 
 
 def describe_errors(*codes: ErrorCode) -> dict[int, OpenApiResponse]:
@@ -105,59 +94,3 @@ def describe_errors(*codes: ErrorCode) -> dict[int, OpenApiResponse]:
         )
         for status in sorted({STATUS_BY_CODE[code] for code in codes})
     }
-
-
-def format_validation_errors(errors: object) -> str:
-    """Flatten nested serializer `errors` to "path.to.field: message" items."""
-    detail = " ".join(_iterate_messages(errors, ()))[:MAX_DETAIL_LENGTH]
-    # A message can quote input with a lone surrogate, which UTF-8 cannot encode.
-    return detail.encode(errors="replace").decode()
-
-
-def _iterate_messages(errors: object, path: tuple[str, ...]) -> Iterator[str]:
-    if isinstance(errors, dict):
-        for name, child in errors.items():
-            child_path = path if name == "non_field_errors" else (*path, str(name))
-            yield from _iterate_messages(child, child_path)
-    elif isinstance(errors, list):
-        for child in errors:
-            yield from _iterate_messages(child, path)
-    else:
-        yield f"{'.'.join(path)}: {errors}" if path else str(errors)
-
-
-def _convert_exception(exception: Exception) -> ApiError | None:
-    match exception:
-        case ApiError():
-            return exception
-        case exceptions.NotAuthenticated():
-            return ApiError("not_authenticated", "Authorization header is missing.")
-        case exceptions.AuthenticationFailed(detail={"code": "user_not_found"}):
-            return ApiError("user_not_found", "The user of this token does not exist.")
-        case exceptions.AuthenticationFailed():
-            return ApiError("token_not_valid", "Token is invalid or expired.")
-        case Http404() | exceptions.NotFound():
-            return ApiError("not_found", str(exception) or "Resource does not exist.")
-        case exceptions.MethodNotAllowed():
-            return ApiError("method_not_allowed", str(exception))
-        case exceptions.APIException(status_code=400 | 406 | 415):
-            return ApiError("invalid_request", format_validation_errors(exception.detail))
-        case RecursionError():
-            return ApiError("invalid_request", "The request body is nested too deeply.")
-        case OperationalError() | RedisError() | BrokerError():
-            logger.error("PostgreSQL or Redis is unavailable: %r", exception)
-            return ApiError("service_unavailable", "A backing service is unavailable. Retry later.")
-    return None
-
-
-def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
-    """DRF's EXCEPTION_HANDLER. Returning None passes `exception` on to Django's handler500."""
-    error = _convert_exception(exception)
-    if error is None:
-        return None
-    response = Response(error.build_body(), status=error.status_code)
-    if error.status_code == 401:
-        response["WWW-Authenticate"] = "Bearer"
-    if error.retry_after_seconds is not None:
-        response["Retry-After"] = error.retry_after_seconds
-    return response

@@ -6,9 +6,9 @@ from typing import Any
 
 import dj_database_url
 
-from config.environment import BASE_DIR, get_boolean, get_integer, get_string
+from config.environment import BASE_DIR, get_boolean, get_integer, get_secret, get_string
 
-SECRET_KEY = get_string("SECRET_KEY")
+SECRET_KEY = get_secret("SECRET_KEY")
 DEBUG = False
 ALLOWED_HOSTS = [host.strip() for host in get_string("ALLOWED_HOSTS").split(",")]
 
@@ -77,7 +77,11 @@ CACHES = {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
         "OPTIONS": {"socket_connect_timeout": 2, "socket_timeout": 2},
-    }
+    },
+    "process": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "OPTIONS": {"MAX_ENTRIES": 30_000},
+    },
 }
 CHANNEL_LAYERS = {
     "default": {
@@ -141,6 +145,10 @@ RATE_LIMITS = {
     "verification_per_address": (60, 10 * 60),
     "admin_login_per_email": (10, 15 * 60),
     "admin_login_per_address": (20, 15 * 60),
+    # Four devices that push every 2 seconds, and each pull after every push, send 480 pulls.
+    "route_request_per_user": (600, 60),
+    "token_refresh_per_user": (60, 60),
+    "socket_message_per_user": (600, 60 * 60),
 }
 
 EMAIL_HOST = get_string("SMTP_HOST")
@@ -166,10 +174,11 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_THROTTLE_CLASSES": ["config.rate_limits.UserRouteThrottle"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["config.renderers.ApiRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
-    "EXCEPTION_HANDLER": "config.errors.handle_api_exception",
+    "EXCEPTION_HANDLER": "config.exception_handler.handle_api_exception",
     # Serializers return datetime objects, and ApiRenderer formats them.
     "DATETIME_FORMAT": None,
     "URL_FORMAT_OVERRIDE": None,
@@ -182,8 +191,13 @@ SPECTACULAR_SETTINGS = {
     "SCHEMA_PATH_PREFIX": "/",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
+        "BookCategory": "content.models.BookCategory",
         "CardState": "progress.models.CardState",
+        "EntitlementSource": "billing.models.EntitlementSource",
+        "JlptLevel": "content.models.JlptLevel",
         "Noise": "progress.models.Noise",
+        "PaperKind": "content.models.PaperKind",
+        "ReceiptStatus": "billing.models.ReceiptStatus",
         "RecordType": "progress.record_types.RECORD_TYPE_NAMES",
         "StudyKind": "progress.models.StudyKind",
     },

@@ -14,9 +14,12 @@ from content.japanese import count_morae, is_reading
 from content.validators import (
     validate_content_id,
     validate_cover_line,
-    validate_printable,
+    validate_plain_text,
     validate_single_line,
 )
+
+MAX_QUESTION_COUNT = 300
+MAX_QUESTION_ID_LENGTH = 64
 
 
 class BookCategory(models.TextChoices):
@@ -67,7 +70,7 @@ class Word(models.Model):
         _("kanji"), max_length=100, null=True, blank=True, validators=[validate_single_line]
     )
     kana = models.CharField(_("kana"), max_length=100, validators=[validate_single_line])
-    meaning_zh = models.CharField(_("meaning"), max_length=2000, validators=[validate_printable])
+    meaning_zh = models.CharField(_("meaning"), max_length=2000, validators=[validate_plain_text])
     pos = models.CharField(_("part of speech"), max_length=30, validators=[validate_single_line])
     example_ja = models.CharField(
         _("example"), max_length=300, null=True, blank=True, validators=[validate_single_line]

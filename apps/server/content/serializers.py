@@ -4,28 +4,19 @@ from typing import Any
 
 from django.db.models import QuerySet
 from django.utils.translation import gettext as _
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from content.models import BookCategory, JlptLevel, Paper, PaperKind, Word, WordBook
+from content.models import (
+    MAX_QUESTION_COUNT,
+    MAX_QUESTION_ID_LENGTH,
+    BookCategory,
+    JlptLevel,
+    Paper,
+    PaperKind,
+    Word,
+    WordBook,
+)
 from content.validators import validate_content_id
-
-MAX_QUESTION_COUNT = 300
-
-
-@extend_schema_field({"type": "string", "enum": BookCategory.values}, component_name="BookCategory")
-class BookCategoryField(serializers.ChoiceField):
-    pass
-
-
-@extend_schema_field({"type": "string", "enum": PaperKind.values}, component_name="PaperKind")
-class PaperKindField(serializers.ChoiceField):
-    pass
-
-
-@extend_schema_field({"type": "string", "enum": JlptLevel.values}, component_name="JlptLevel")
-class JlptLevelField(serializers.ChoiceField):
-    pass
 
 
 def require_unique(values: Iterable[str], field_name: str) -> None:
@@ -39,7 +30,7 @@ def require_unique(values: Iterable[str], field_name: str) -> None:
 class WordBookSerializer(serializers.Serializer[Iterable[WordBook]]):
     id = serializers.CharField()
     title = serializers.CharField()
-    category = BookCategoryField(BookCategory.choices)
+    category = serializers.ChoiceField(BookCategory.choices)
     series = serializers.CharField(allow_null=True)
     level = serializers.CharField(allow_null=True)
     wordCount = serializers.IntegerField(source="word_count")
@@ -84,7 +75,7 @@ class WordPageSerializer(serializers.Serializer[None]):
 
 
 class PaperQuestionSerializer(serializers.Serializer[dict[str, Any]]):
-    id = serializers.CharField(max_length=64)
+    id = serializers.CharField(max_length=MAX_QUESTION_ID_LENGTH)
     passage = serializers.CharField(max_length=5000, allow_null=True)
     stem = serializers.CharField(max_length=1000)
     options = serializers.ListField(
@@ -107,8 +98,8 @@ class PaperSectionSerializer(serializers.Serializer[dict[str, Any]]):
 class PaperSerializer(serializers.ModelSerializer[Paper]):
     # Declared without the model's uniqueness check: publishing replaces a paper of the same id.
     id = serializers.CharField(max_length=50, validators=[validate_content_id])
-    kind = PaperKindField(PaperKind.choices)
-    level = JlptLevelField(JlptLevel.choices)
+    kind = serializers.ChoiceField(PaperKind.choices)
+    level = serializers.ChoiceField(JlptLevel.choices)
     premium = serializers.BooleanField()
     sections = serializers.ListField(child=PaperSectionSerializer(), min_length=1, max_length=10)
 
@@ -144,8 +135,8 @@ class PaperSerializer(serializers.ModelSerializer[Paper]):
 class PaperSummarySerializer(serializers.Serializer[Iterable[Paper]]):
     id = serializers.CharField()
     title = serializers.CharField()
-    kind = PaperKindField(PaperKind.choices)
-    level = JlptLevelField(JlptLevel.choices)
+    kind = serializers.ChoiceField(PaperKind.choices)
+    level = serializers.ChoiceField(JlptLevel.choices)
     year = serializers.IntegerField()
     month = serializers.IntegerField()
     premium = serializers.BooleanField()

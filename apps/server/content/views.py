@@ -2,13 +2,12 @@ import math
 
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
-from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from billing.permissions import HasPremium, require_premium
-from config.errors import ApiError, ErrorCode, describe_errors
+from config.errors import PREMIUM_ERRORS, ApiError, describe_errors
 from content.models import Paper, WordBook
 from content.serializers import (
     PaperSerializer,
@@ -20,12 +19,11 @@ from content.serializers import (
 )
 
 WORDS_PER_PAGE = 500
-PREMIUM_ERRORS: tuple[ErrorCode, ...] = ("token_not_valid", "user_not_found", "premium_required")
 
 
 class BookListView(APIView):
     authentication_classes = ()
-    permission_classes = (AllowAny,)
+    permission_classes = ()
 
     @extend_schema(operation_id="listBooks", responses=WordBookSerializer(many=True))
     def get(self, request: Request) -> Response:
@@ -35,7 +33,7 @@ class BookListView(APIView):
 
 
 class WordPageView(APIView):
-    permission_classes = (AllowAny,)
+    permission_classes = ()
 
     @extend_schema(
         operation_id="getWordPage",
@@ -74,14 +72,18 @@ class WordPageView(APIView):
         )
 
 
+def build_paper_list_response() -> Response:
+    return Response(PaperSummarySerializer(Paper.objects.defer("sections"), many=True).data)
+
+
 class PaperCatalogView(APIView):
     authentication_classes = ()
-    permission_classes = (AllowAny,)
+    permission_classes = ()
 
     @extend_schema(operation_id="getPaperCatalog", responses=PaperSummarySerializer(many=True))
     def get(self, request: Request) -> Response:
         """Return every paper without its questions, from N5 to N1 and newest first."""
-        return Response(PaperSummarySerializer(Paper.objects.defer("sections"), many=True).data)
+        return build_paper_list_response()
 
 
 class PaperListView(APIView):
@@ -93,7 +95,7 @@ class PaperListView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Return the paper catalog to a user with an entitlement."""
-        return Response(PaperSummarySerializer(Paper.objects.defer("sections"), many=True).data)
+        return build_paper_list_response()
 
 
 class PaperView(APIView):

@@ -1,12 +1,12 @@
 from django.apps import AppConfig
 from django.conf import settings
-from django.db.models.signals import post_delete
+from django.db.models.signals import pre_delete
 
 
 class ProgressConfig(AppConfig):
     name = "progress"
 
     def ready(self) -> None:
-        from progress.leaderboard import handle_user_deletion
+        from progress.best_scores import handle_user_deletion
 
-        post_delete.connect(handle_user_deletion, sender=settings.AUTH_USER_MODEL)
+        pre_delete.connect(handle_user_deletion, sender=settings.AUTH_USER_MODEL)

@@ -9,25 +9,30 @@ from typing import Literal
 from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, Scope
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from django.db import OperationalError
 from redis import RedisError
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.authentication import JWTAuthentication
 
 from accounts.live_updates import Event, get_user_group
 from accounts.services import get_token_user
-from progress.leaderboard import LEADERBOARD_GROUP
+from config.errors import ApiError
+from config.rate_limits import enforce_process_rate_limit
+from progress.best_scores import LEADERBOARD_GROUP
 
 logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_INVALID_MESSAGE = 4400
 CLOSE_UNAUTHENTICATED = 4401
+CLOSE_THROTTLED = 4429
 
 
 class UpdatesConsumer(AsyncJsonWebsocketConsumer):
     # The base class leaves each of these groups on disconnect.
     groups: list[str]
     client_id: object = None
+    user_id: str
     state: Literal["anonymous", "authenticated", "closed"] = "anonymous"
     # Closes the connection at the authentication timeout, and then at the token's expiry.
     close_timer: asyncio.Task[None] | None = None
@@ -37,9 +42,11 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
     ) -> None:
         try:
             await super().__call__(scope, receive, send)  # type: ignore[arg-type]  # stub-only type
-        except RedisError as error:
+        except (OperationalError, RedisError) as error:
             # Returning drops the connection, and the client reconnects with backoff.
-            logger.warning("WebSocket dropped because Redis is unavailable: %r", error)
+            logger.warning(
+                "WebSocket dropped because PostgreSQL or Redis is unavailable: %r", error
+            )
         finally:
             self.cancel_close_timer()
 
@@ -54,10 +61,19 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
             message = json.loads(text_data or "")
         except (ValueError, RecursionError):
             message = None
+        try:
+            await self.handle_message(message)
+        except AuthenticationFailed:
+            await self.close(CLOSE_UNAUTHENTICATED)
+        except ApiError:
+            await self.close(CLOSE_THROTTLED)
 
+    async def handle_message(self, message: object) -> None:
+        if self.state == "authenticated":
+            enforce_process_rate_limit("socket_message_per_user", self.user_id)
         match self.state, message:
-            case "anonymous", {"type": "authenticate", "accessToken": str(access_token)}:
-                self.client_id = message.get("clientId")
+            case "anonymous", {"type": "authenticate", "accessToken": str(access_token), **fields}:
+                self.client_id = fields.get("clientId")
                 await self.authenticate_user(access_token)
             case "anonymous", _:
                 await self.close(CLOSE_UNAUTHENTICATED)
@@ -69,14 +85,12 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
                 await self.close(CLOSE_INVALID_MESSAGE)
 
     async def authenticate_user(self, access_token: str) -> None:
-        try:
-            token = JWTAuthentication().get_validated_token(access_token.encode(errors="replace"))
-            # Joining before the lookup leaves no interval in which a deletion goes unnoticed.
-            await self.join_group(get_user_group(token["user_id"]))
-            await database_sync_to_async(get_token_user)(token)
-        except AuthenticationFailed:
-            await self.close(CLOSE_UNAUTHENTICATED)
-            return
+        token = JWTAuthentication().get_validated_token(access_token.encode(errors="replace"))
+        self.user_id = token["user_id"]
+        enforce_process_rate_limit("socket_message_per_user", self.user_id)
+        # Joining before the lookup leaves no interval in which a deletion goes unnoticed.
+        await self.join_group(get_user_group(token["user_id"]))
+        await database_sync_to_async(get_token_user)(token)
         self.state = "authenticated"
         self.start_close_timer(token["exp"] - time.time())
         await self.send_json({"type": "ready"})

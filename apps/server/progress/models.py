@@ -34,12 +34,14 @@ class Noise(models.TextChoices):
 
 
 class SyncState(models.Model):
-    """The last sequence number assigned to any record of a user."""
+    """The sequence numbers and record counts of a user. Written under the user's lock."""
 
     user = models.OneToOneField(settings.AUTH_USER_MODEL, models.CASCADE, primary_key=True)
     last_sequence = models.PositiveBigIntegerField(default=0)
     # By model name. A pull queries only the tables that changed after its cursor.
     last_sequence_by_model = models.JSONField(default=dict)
+    # By model name. Kept here so that a push checks the quota without counting rows.
+    record_count_by_model = models.JSONField(default=dict)
 
     def __str__(self) -> str:
         return f"{self.user_id}: {self.last_sequence}"
@@ -52,6 +54,13 @@ class SyncState(models.Model):
     def has_changes(self, model: type["SyncedRecord"], since: int) -> bool:
         return bool(self.last_sequence_by_model.get(model._meta.model_name, 0) > since)
 
+    def get_record_count(self, model: type["SyncedRecord"]) -> int:
+        return int(self.record_count_by_model.get(model._meta.model_name, 0))
+
+    def add_to_record_count(self, model: type["SyncedRecord"], difference: int) -> None:
+        record_count = self.get_record_count(model) + difference
+        self.record_count_by_model[model._meta.model_name] = record_count
+
 
 class SyncedRecord(models.Model):
     """A record that devices push and pull.
@@ -61,6 +70,8 @@ class SyncedRecord(models.Model):
 
     # The field that identifies a record among those of one user.
     key_field: ClassVar[str] = "record_id"
+    # The most records of this model that one user can store: over 50 a day for ten years.
+    quota: ClassVar[int] = 200_000
 
     user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, db_index=False)
     # Reassigned on every write. A pull returns the records whose sequence exceeds its cursor.
@@ -177,6 +188,9 @@ class ChallengeScore(SyncedRecord):
 
 
 class PaperAttempt(SyncedRecord):
+    # An attempt holds up to 300 answers, so it is far larger than any other record.
+    quota = 20_000
+
     record_id = models.UUIDField()
     paper_id = models.CharField(max_length=MAX_ID_LENGTH)
     answers = models.JSONField()
@@ -234,3 +248,22 @@ class BestScore(models.Model):
 
     def __str__(self) -> str:
         return f"{self.period}: {self.score}"
+
+
+class ScoreCount(models.Model):
+    """The number of BestScore rows with one period and score. A rank is a sum of these."""
+
+    period = models.CharField(max_length=8)
+    score = models.PositiveSmallIntegerField()
+    # Signed, because PostgreSQL checks the row that an upsert proposes, which holds a difference.
+    user_count = models.IntegerField()
+
+    class Meta:
+        constraints = (
+            models.UniqueConstraint(
+                fields=["period", "score"], name="score_count_unique_per_period"
+            ),
+        )
+
+    def __str__(self) -> str:
+        return f"{self.period}, score {self.score}: {self.user_count}"

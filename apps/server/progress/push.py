@@ -1,16 +1,18 @@
 """Stores pushed records. The later `updated_at` wins, and the stored record wins a tie."""
 
+import re
 from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
 from typing import TypeVar
 
 from django.db import transaction
-from django.db.models import CharField
-from django.db.models.functions import Cast
 
 from accounts.live_updates import notify_user
 from accounts.models import User
 from accounts.services import lock_user
-from progress.leaderboard import notify_nickname_change, update_best_scores
+from progress.best_scores import handle_nickname_change, update_best_scores
+from progress.leaderboard import read_nicknames
 from progress.models import (
     Card,
     ChallengeScore,
@@ -23,84 +25,91 @@ from progress.models import (
     UserSettings,
 )
 
+UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+
 Record = TypeVar("Record", bound=SyncedRecord)
 
 
 @transaction.atomic
-def apply_changes(user: User, records: Sequence[SyncedRecord], client_id: str | None) -> None:
+def apply_changes(
+    user: User, records: Sequence[SyncedRecord], client_id: str | None
+) -> list[SyncedRecord]:
+    """Store `records`, and return those that were refused because their quota is full."""
     # The lock makes sequence numbers commit in order, so a cursor never skips a record.
     lock_user(user)
     state, _ = SyncState.objects.get_or_create(user=user)
     initial_sequence = state.last_sequence
+    writer = RecordWriter(state)
 
-    words = _select_newer_records(user, CustomWord, records)
-    _store_records(state, words)
-    deleted_word_ids = [word.key for word in words if word.deleted]
-    if deleted_word_ids:
-        Card.objects.filter(user=user, word_id__in=deleted_word_ids).delete()
-    cards = _select_newer_records(user, Card, records)
-    _store_records(state, _exclude_cards_of_deleted_words(user, cards))
+    words = writer.store_records(_select_records(CustomWord, records))
+    if deleted_word_ids := [word.key for word in words if word.deleted]:
+        deleted_count, _ = Card.objects.filter(user=user, word_id__in=deleted_word_ids).delete()
+        state.add_to_record_count(Card, -deleted_count)
+    writer.store_records(_exclude_cards_of_deleted_words(user, _select_records(Card, records)))
 
-    _store_records(state, _select_newer_records(user, StudyLog, records))
-    _store_records(state, _select_newer_records(user, FocusSession, records))
-    _store_records(state, _select_newer_records(user, PaperAttempt, records))
+    writer.store_records(_select_records(StudyLog, records))
+    writer.store_records(_select_records(FocusSession, records))
+    writer.store_records(_select_records(PaperAttempt, records))
+    update_best_scores(user, writer.store_records(_select_records(ChallengeScore, records)))
 
-    scores = _select_newer_records(user, ChallengeScore, records)
-    _store_records(state, scores)
-    update_best_scores(user, scores)
-
-    for user_settings in _select_newer_records(user, UserSettings, records):
-        notify_nickname_change(user, user_settings.nickname)
-        _store_records(state, [user_settings])
+    for user_settings in _select_records(UserSettings, records):
+        previous_nickname = read_nicknames([user.id]).get(user.id, "")
+        if writer.store_records([user_settings]) and user_settings.nickname != previous_nickname:
+            handle_nickname_change(user)
 
     if state.last_sequence > initial_sequence:
         state.save()
         notify_user(user.id, "recordsChanged", excluded_client_id=client_id)
+    return writer.records_over_quota
 
 
-def _select_newer_records(
-    user: User, model: type[Record], records: Sequence[SyncedRecord]
-) -> list[Record]:
-    """Return the `model` instances in `records` that replace or add a row, one per key."""
-    candidates = [record for record in records if isinstance(record, model)]
-    if not candidates:
-        return []
-    stored_rows = model.objects.filter(
-        user=user, **{f"{model.key_field}__in": [record.key for record in candidates]}
-    ).values_list(model.key_field, "updated_at")
-    updated_at_by_key = {str(key): updated_at for key, updated_at in stored_rows}
+@dataclass(frozen=True)
+class RecordWriter:
+    state: SyncState
+    records_over_quota: list[SyncedRecord] = field(default_factory=list)
 
-    newer_records = {}
-    for record in candidates:
-        key = record.key
-        if key not in updated_at_by_key or record.updated_at > updated_at_by_key[key]:
+    def store_records(self, records: list[Record]) -> list[Record]:
+        """Store `records` of one model, and return those that replaced or added a row."""
+        if not records:
+            return []
+        model = type(records[0])
+        updated_at_by_key = self._read_update_times(model, [record.key for record in records])
+        accepted_records = {}
+        for record in records:
+            key = record.key
+            if key not in updated_at_by_key:
+                if self.state.get_record_count(model) >= model.quota:
+                    self.records_over_quota.append(record)
+                    continue
+                self.state.add_to_record_count(model, 1)
+            elif record.updated_at <= updated_at_by_key[key]:
+                continue
+            self.state.assign_sequence(record)
             updated_at_by_key[key] = record.updated_at
-            newer_records[key] = record
-    return list(newer_records.values())
+            accepted_records[key] = record
+        return _upsert_records(model, list(accepted_records.values()))
+
+    def _read_update_times(self, model: type[Record], keys: list[str]) -> dict[str, datetime]:
+        rows = model.objects.filter(user=self.state.user_id, **{f"{model.key_field}__in": keys})
+        return {str(key): time for key, time in rows.values_list(model.key_field, "updated_at")}
+
+
+def _select_records(model: type[Record], records: Sequence[SyncedRecord]) -> list[Record]:
+    return [record for record in records if isinstance(record, model)]
 
 
 def _exclude_cards_of_deleted_words(user: User, cards: list[Card]) -> list[Card]:
-    custom_word_ids = [card.word_id for card in cards if card.is_custom]
+    custom_word_ids = [card.word_id for card in cards if UUID_PATTERN.fullmatch(card.word_id)]
     if not custom_word_ids:
         return cards
-    # Compared as text, because a card's word_id need not be a UUID.
-    deleted_word_ids = set(
-        CustomWord.objects.annotate(word_id=Cast("record_id", CharField()))
-        .filter(user=user, deleted=True, word_id__in=custom_word_ids)
-        .values_list("word_id", flat=True)
-    )
+    tombstones = CustomWord.objects.filter(user=user, record_id__in=custom_word_ids, deleted=True)
+    deleted_word_ids = {word.key for word in tombstones}
     return [card for card in cards if card.word_id not in deleted_word_ids]
 
 
-def _store_records(state: SyncState, records: list[Record]) -> None:
-    """Upsert `records` of one model in one query."""
-    if not records:
-        return
-    for record in records:
-        state.assign_sequence(record)
-    model = type(records[0])
+def _upsert_records(model: type[Record], records: list[Record]) -> list[Record]:
     unique_fields = {"user_id", model.key_field}
-    model.objects.bulk_create(
+    return model.objects.bulk_create(
         records,
         update_conflicts=True,
         unique_fields=unique_fields,

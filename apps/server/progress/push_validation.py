@@ -7,21 +7,14 @@ from typing import Any
 from rest_framework.serializers import ValidationError
 
 from accounts.models import User
-from config.errors import ApiError, ErrorCode, format_validation_errors
-from progress.models import MAX_ID_LENGTH, SyncedRecord
+from config.errors import ApiError
+from progress.models import SyncedRecord
 from progress.record_serializers import MAX_CLOCK_SKEW
 from progress.record_types import ARRAY_TYPES, RECORD_TYPE_NAMES, SETTINGS_TYPE, RecordType
+from progress.rejected_records import RejectedRecord, reject_invalid_item
 from progress.serializers import SyncClientSerializer
 
 MAX_PUSH_RECORD_COUNT = 1000
-
-
-@dataclass(frozen=True)
-class RejectedRecord:
-    record_type: str
-    id: str | None
-    detail: str
-    code: ErrorCode = "invalid_request"
 
 
 @dataclass(frozen=True)
@@ -46,9 +39,7 @@ def validate_push(body: object, user: User, now: datetime) -> ValidatedPush:
             try:
                 values = serializer.run_validation(item)
             except ValidationError as error:
-                detail = format_validation_errors(error.detail)
-                item_id = _get_item_id(record_type, item)
-                push.rejected_records.append(RejectedRecord(record_type.name, item_id, detail))
+                push.rejected_records.append(reject_invalid_item(record_type, item, error))
             else:
                 push.records.append(record_type.model(**{**values, "user_id": user.id}))
 
@@ -83,11 +74,3 @@ def _group_items(body: dict[str, Any]) -> dict[RecordType, list[object]]:
             f"A push holds at most {MAX_PUSH_RECORD_COUNT} records, got {record_count}.",
         )
     return items_by_type
-
-
-def _get_item_id(record_type: RecordType, item: object) -> str | None:
-    """Return the id of an invalid `item`, or None if it has none that a response can carry."""
-    item_id = item.get(record_type.id_name) if isinstance(item, dict) else None
-    if isinstance(item_id, str) and len(item_id) <= MAX_ID_LENGTH and item_id.isprintable():
-        return item_id
-    return None

@@ -8,10 +8,10 @@ from uuid import UUID
 from django.utils import timezone
 from rest_framework import serializers
 
+from content.models import MAX_QUESTION_COUNT, MAX_QUESTION_ID_LENGTH
 from progress import models
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
-MAX_MAP_SIZE = 1000
 
 
 def validate_record_id(record_id: UUID) -> None:
@@ -19,12 +19,12 @@ def validate_record_id(record_id: UUID) -> None:
         raise serializers.ValidationError(f"Must be a version 4 UUID, got {record_id}.")
 
 
-def validate_map_keys(mapping: dict[str, object]) -> None:
-    if len(mapping) > MAX_MAP_SIZE:
+def validate_attempt_keys(mapping: dict[str, object]) -> None:
+    if len(mapping) > MAX_QUESTION_COUNT:
         raise serializers.ValidationError(
-            f"Must have at most {MAX_MAP_SIZE} keys, got {len(mapping)}."
+            f"Must have at most {MAX_QUESTION_COUNT} keys, got {len(mapping)}."
         )
-    key_field = TextField(max_length=models.MAX_ID_LENGTH)
+    key_field = TextField(max_length=MAX_QUESTION_ID_LENGTH)
     for key in mapping:
         key_field.run_validation(key)
 
@@ -114,13 +114,13 @@ class PaperAttemptSerializer(serializers.Serializer[models.PaperAttempt]):
     paperId = ContentIdField(source="paper_id")
     answers = serializers.DictField(
         child=serializers.IntegerField(min_value=0, max_value=3, allow_null=True),
-        validators=[validate_map_keys],
+        validators=[validate_attempt_keys],
         help_text="The index of the chosen option, by question id.",
     )
     sectionScores = serializers.DictField(
         source="section_scores",
         child=CountField(),
-        validators=[validate_map_keys],
+        validators=[validate_attempt_keys],
         help_text="The score, by section name.",
     )
     sectionIndex = CountField(source="section_index")

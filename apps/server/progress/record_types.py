@@ -30,3 +30,4 @@ SETTINGS_TYPE = RecordType(
 )
 RECORD_TYPES = (*ARRAY_TYPES, SETTINGS_TYPE)
 RECORD_TYPE_NAMES = [record_type.name for record_type in RECORD_TYPES]
+RECORD_TYPES_BY_MODEL = {record_type.model: record_type for record_type in RECORD_TYPES}

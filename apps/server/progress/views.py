@@ -7,11 +7,12 @@ from rest_framework.views import APIView
 
 from accounts.requests import AuthenticatedRequest
 from billing.permissions import HasPremium
-from config.errors import AUTHENTICATION_ERRORS, describe_errors
+from config.errors import PREMIUM_ERRORS, SIGNED_IN_ERRORS, describe_errors
 from progress.leaderboard import ALL_TIME_PERIOD, build_leaderboard, get_week_period
 from progress.pull import read_changes
 from progress.push import apply_changes
 from progress.push_validation import validate_push
+from progress.rejected_records import reject_record_over_quota
 from progress.serializers import (
     LeaderboardQuerySerializer,
     LeaderboardSerializer,
@@ -29,7 +30,7 @@ class SyncPushView(APIView):
         responses={
             200: SyncPushResultSerializer,
             **describe_errors(
-                "invalid_request", "clock_skew", "payload_too_large", *AUTHENTICATION_ERRORS
+                "invalid_request", "clock_skew", "payload_too_large", *SIGNED_IN_ERRORS
             ),
         },
     )
@@ -37,8 +38,9 @@ class SyncPushView(APIView):
         """Store up to 1,000 records in one transaction. An invalid record blocks no other."""
         now = timezone.now()
         push = validate_push(request.data, request.user, now)
-        apply_changes(request.user, push.records, push.client_id)
-        result = {"rejected_records": push.rejected_records, "server_time": now}
+        records_over_quota = apply_changes(request.user, push.records, push.client_id)
+        quota_rejections = [reject_record_over_quota(record) for record in records_over_quota]
+        result = {"rejected_records": push.rejected_records + quota_rejections, "server_time": now}
         return Response(SyncPushResultSerializer(result).data)
 
 
@@ -48,7 +50,7 @@ class SyncPullView(APIView):
         parameters=[SyncPullQuerySerializer],
         responses={
             200: SyncPullSerializer,
-            **describe_errors("invalid_request", *AUTHENTICATION_ERRORS),
+            **describe_errors("invalid_request", *SIGNED_IN_ERRORS),
         },
     )
     @method_decorator(never_cache)
@@ -67,9 +69,7 @@ class LeaderboardView(APIView):
         parameters=[LeaderboardQuerySerializer],
         responses={
             200: LeaderboardSerializer,
-            **describe_errors(
-                "invalid_request", "token_not_valid", "user_not_found", "premium_required"
-            ),
+            **describe_errors("invalid_request", *PREMIUM_ERRORS),
         },
     )
     @method_decorator(never_cache)

@@ -37,9 +37,15 @@ export function rankBestScores(accounts: Account[], weekTimeMs: number | null): 
     .sort(compareScores);
 }
 
+/** Equal scores below the listed entries share a rank. */
+function calculateRank(bestScores: BestScore[], score: number, index: number): number {
+  const higherCount = bestScores.findIndex((best) => best.score === score);
+  return (index < ENTRY_COUNT ? index : Math.max(higherCount, ENTRY_COUNT)) + 1;
+}
+
 export function buildLeaderboard(bestScores: BestScore[], currentUserId: string): Leaderboard {
   const entries = bestScores.map(({ userId, nickname, score }, index) => ({
-    rank: index + 1,
+    rank: calculateRank(bestScores, score, index),
     nickname,
     score,
     isCurrentUser: userId === currentUserId,

@@ -39,6 +39,12 @@ def test_user_page_shows_the_email(admin_client, user, path):
     assert "learner@example.com" in response.text
 
 
+def test_deletion_page_lists_no_records(admin_client, user_client, user):
+    user_client.post("/sync/push", build_push())
+
+    assert "jlpt-n5:0" not in admin_client.get(f"/admin/accounts/user/{user.id}/delete/").text
+
+
 def test_admin_deletion_erases_records_and_login_codes(admin_client, user_client, user):
     user_client.post("/sync/push", build_push())
     request_code(user_client)

@@ -1,15 +1,18 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
+from functools import partial
 from unittest.mock import Mock
 
 import pytest
-from django.db import connection
 from kombu.exceptions import OperationalError as BrokerError
 
+from accounts.models import User
 from billing.models import Entitlement, Purchase, Receipt
+from billing.receipts import submit_receipt
 from billing.services import has_premium
 from billing.tasks import verify_receipt
 from billing.verifiers import InvalidReceiptError, VerifiedPurchase
+from config.errors import ApiError
+from config.tests.helpers import get_error, run_concurrently
 
 PRODUCT_ID = "com.kotoha.app.premium.monthly"
 PURCHASE = VerifiedPurchase("t1", PRODUCT_ID, datetime(2099, 1, 1, tzinfo=UTC))
@@ -31,11 +34,6 @@ def verifier(monkeypatch):
     mock = Mock(return_value=PURCHASE)
     monkeypatch.setattr("dev.receipt_verifier.verify_fake_receipt", mock)
     return mock
-
-
-@pytest.fixture
-def other_client(client_factory, other_user):
-    return client_factory(other_user)
 
 
 def test_receipt_returns_401_for_anonymous_user(api_client):
@@ -104,7 +102,7 @@ def test_receipt_returns_503_without_verifier(user_client, settings):
 
     response = post_receipt(user_client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "billing_unavailable")
+    assert get_error(response) == (503, "billing_unavailable")
 
 
 def test_store_failure_is_retried(user_client, user, verifier):
@@ -170,7 +168,7 @@ def test_receipt_of_another_account_returns_409(user_client, other_client):
 
     response = post_receipt(other_client)
 
-    assert (response.status_code, response.json()["code"]) == (409, "receipt_already_claimed")
+    assert get_error(response) == (409, "receipt_already_claimed")
 
 
 def test_renewal_of_another_accounts_purchase_returns_409_when_polled(user_client, other_client):
@@ -200,6 +198,13 @@ def test_purchase_can_be_restored_after_owner_is_deleted(user_client, user, othe
     assert get_expiry(other_client) == "2099-02-01T00:00:00.000Z"
 
 
+def test_receipt_of_an_account_deleted_during_the_request_is_refused(user):
+    User.objects.all().delete()
+
+    with pytest.raises(ApiError, match="deleted during the request"):
+        submit_receipt(user, RECEIPT)
+
+
 def test_job_of_deleted_account_stores_nothing(user):
     receipt = Receipt.objects.create(user=user, digest="digest")
     user.delete()
@@ -213,12 +218,7 @@ def test_job_of_deleted_account_stores_nothing(user):
 def test_concurrent_claims_grant_one_entitlement(user, other_user):
     receipts = [Receipt.objects.create(user=owner, digest="digest") for owner in (user, other_user)]
 
-    def run_job(receipt):
-        verify_receipt(receipt.id, RECEIPT)
-        connection.close()
-
-    with ThreadPoolExecutor() as executor:
-        list(executor.map(run_job, receipts))
+    run_concurrently([partial(verify_receipt, receipt.id, RECEIPT) for receipt in receipts])
 
     assert Entitlement.objects.count() == 1
 

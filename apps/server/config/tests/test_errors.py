@@ -1,8 +1,8 @@
 import pytest
 from django.db import OperationalError, connection
 
-from config.errors import format_validation_errors
 from config.tests.helpers import get_error
+from config.validation_errors import format_validation_errors
 
 
 @pytest.mark.parametrize("path", ["/", "/unknown", "/books/", "/administrator"])

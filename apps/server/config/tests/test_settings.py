@@ -8,7 +8,7 @@ import pytest
 from django.core.exceptions import ImproperlyConfigured
 from dotenv import dotenv_values
 
-from config.environment import BASE_DIR, get_boolean, get_integer
+from config.environment import BASE_DIR, get_boolean, get_integer, get_secret
 
 
 @pytest.fixture
@@ -43,6 +43,13 @@ def test_startup_fails_without_secret_key(release_directory):
 
     assert result.returncode == 1
     assert "Environment variable SECRET_KEY is required" in result.stderr
+
+
+def test_short_secret_is_refused(monkeypatch):
+    monkeypatch.setenv("SECRET_KEY", "changeme")
+
+    with pytest.raises(ImproperlyConfigured, match="at least 32 characters, got 8"):
+        get_secret("SECRET_KEY")
 
 
 @pytest.mark.parametrize(

@@ -52,6 +52,8 @@ def test_lists_ignored_columns():
         ("kanji", "猫\n犬", "Remove the line break."),
         ("meaning_zh", "#N/A", "The cell holds the formula error #N/A."),
         ("meaning_zh", "猫\x00", "Remove the unprintable character U+0000 at position 2."),
+        ("meaning_zh", "猫<br>小猫", "Remove the HTML markup <br>."),
+        ("kanji", "猫&nbsp;", "Remove the HTML markup &nbsp;."),
         ("pos", "名" * 31, "Ensure this value has at most 30 characters (it has 31)."),
         ("lesson", "1.5", "Expected one non-negative integer, got “1.5”."),
         ("lesson", "1000", "Ensure this value is less than or equal to 999."),

@@ -34,11 +34,6 @@ async def user_socket(socket, user):
     return socket
 
 
-@pytest.fixture
-def other_client(client_factory, other_user):
-    return client_factory(other_user)
-
-
 async def send_token(socket, token):
     await socket.send_json_to(
         {"type": "authenticate", "accessToken": str(token), "clientId": "phone"}
@@ -146,6 +141,22 @@ async def test_unknown_message_closes_with_4400(user_socket):
     assert await receive_close_code(user_socket) == 4400
 
 
+async def test_connection_over_the_rate_limit_closes_with_4429(socket, user, settings):
+    settings.RATE_LIMITS = {"socket_message_per_user": (0, 3600)}
+
+    await send_token(socket, AccessToken.for_user(user))
+
+    assert await receive_close_code(socket) == 4429
+
+
+async def test_message_over_the_rate_limit_closes_with_4429(user_socket, settings):
+    settings.RATE_LIMITS = {"socket_message_per_user": (0, 3600)}
+
+    await user_socket.send_json_to({"type": "subscribeLeaderboard"})
+
+    assert await receive_close_code(user_socket) == 4429
+
+
 async def test_unknown_path_is_refused():
     socket = WebsocketCommunicator(application, "/ws/unknown")
 
@@ -174,7 +185,10 @@ async def test_subscriber_is_notified_only_of_visible_changes(
     assert await receive_message_types(user_socket, user) == expected_types
 
 
-async def test_subscriber_is_notified_of_account_deletion(user_socket, user, other_user):
+async def test_subscriber_is_notified_of_account_deletion(
+    user_socket, user, other_user, other_client
+):
+    await push_records(other_client, challengeScores=[build_challenge_score()])
     await send_message(user_socket, user, "subscribeLeaderboard")
 
     await delete_account(other_user)

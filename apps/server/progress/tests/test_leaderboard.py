@@ -1,13 +1,15 @@
 from datetime import UTC, datetime
+from functools import partial
 
 import pytest
 
 from accounts.models import User
 from billing.services import grant_entitlement
-from config.tests.helpers import get_error
+from config.tests.helpers import get_error, run_concurrently
 from dev.sample_records import build_challenge_score, build_settings
+from progress.best_scores import update_best_scores
 from progress.leaderboard import get_week_period
-from progress.models import BestScore
+from progress.models import ChallengeScore, ScoreCount
 from progress.tests.helpers import push_records
 
 pytestmark = pytest.mark.usefixtures("clock")
@@ -23,20 +25,12 @@ def premium_client(user_client, user):
 
 
 @pytest.fixture
-def other_client(client_factory):
-    user_id = "ab12cd34-0000-4000-8000-000000000000"
-    return client_factory(User.objects.create(id=user_id, email="other@example.com"))
-
-
-@pytest.fixture
 def sixty_best_scores(db):
     """Scores 1 to 60 in the current week, each achieved on 2027-01-06."""
     users = User.objects.bulk_create(User(email=f"{index}@example.com") for index in range(60))
     achieved_at = datetime(2027, 1, 6, tzinfo=UTC)
-    BestScore.objects.bulk_create(
-        BestScore(user=user, period="2027-W01", score=score, achieved_at=achieved_at)
-        for score, user in enumerate(users, start=1)
-    )
+    for score, user in enumerate(users, start=1):
+        update_best_scores(user, [ChallengeScore(score=score, at=achieved_at)])
 
 
 def push_score(client, score, at="2027-01-07T00:00:00.000Z"):
@@ -46,6 +40,10 @@ def push_score(client, score, at="2027-01-07T00:00:00.000Z"):
 def list_scores(client, period):
     entries = client.get("/leaderboard", {"period": period}).json()["entries"]
     return [entry["score"] for entry in entries]
+
+
+def get_own_rank(client):
+    return client.get("/leaderboard").json()["currentUserEntry"]["rank"]
 
 
 def test_leaderboard_ranks_nicknames_by_score(premium_client, other_client):
@@ -103,21 +101,55 @@ def test_leaderboard_lists_the_top_fifty(premium_client, sixty_best_scores):
 
 
 @pytest.mark.parametrize(
-    ("score", "at", "expected_rank"),
-    [
-        (60, "2027-01-05T00:00:00Z", 1),
-        (60, "2027-01-07T00:00:00Z", 2),
-        (5, "2027-01-05T00:00:00Z", 56),
-        (5, "2027-01-06T00:00:00Z", 57),
-        (5, "2027-01-07T00:00:00Z", 57),
-    ],
+    ("at", "expected_rank"), [("2027-01-05T00:00:00Z", 1), ("2027-01-07T00:00:00Z", 2)]
 )
-def test_earlier_of_equal_scores_ranks_higher(
-    premium_client, sixty_best_scores, score, at, expected_rank
+def test_earlier_of_equal_scores_is_listed_first(
+    premium_client, sixty_best_scores, at, expected_rank
 ):
-    push_score(premium_client, score, at)
+    push_score(premium_client, 60, at)
 
-    assert premium_client.get("/leaderboard").json()["currentUserEntry"]["rank"] == expected_rank
+    assert get_own_rank(premium_client) == expected_rank
+
+
+@pytest.mark.parametrize("at", ["2027-01-05T00:00:00Z", "2027-01-07T00:00:00Z"])
+def test_equal_scores_below_the_list_share_a_rank(premium_client, sixty_best_scores, at):
+    push_score(premium_client, 5, at)
+
+    assert get_own_rank(premium_client) == 56
+
+
+def test_unlisted_score_equal_to_the_last_listed_has_rank_51(premium_client, sixty_best_scores):
+    push_score(premium_client, 11)
+
+    assert get_own_rank(premium_client) == 51
+
+
+def test_rank_counts_a_user_with_an_improved_score_once(
+    premium_client, other_client, sixty_best_scores
+):
+    push_score(premium_client, 0)
+
+    push_score(other_client, 10)
+    push_score(other_client, 20)
+
+    assert get_own_rank(premium_client) == 62
+
+
+def test_rank_does_not_count_a_deleted_account(premium_client, other_client, sixty_best_scores):
+    push_score(premium_client, 0)
+    push_score(other_client, 10)
+
+    other_client.delete("/account")
+
+    assert get_own_rank(premium_client) == 61
+
+
+def test_concurrent_pushes_are_all_counted(transactional_db, client_factory):
+    clients = [client_factory(User.objects.create_user(f"{name}@example.com")) for name in "abcdef"]
+
+    run_concurrently([partial(push_score, client, 10) for client in clients])
+
+    assert ScoreCount.objects.get(period="all", score=10).user_count == 6
 
 
 def test_leaderboard_uses_six_queries(premium_client, sixty_best_scores, django_assert_num_queries):

@@ -32,8 +32,8 @@ def test_pull_from_the_latest_cursor_is_empty(user_client):
     }
 
 
-def test_cursor_counts_only_the_records_of_its_user(user_client, client_factory, other_user):
-    push_records(client_factory(other_user), cards=build_cards(5))
+def test_cursor_counts_only_the_records_of_its_user(user_client, other_client):
+    push_records(other_client, cards=build_cards(5))
 
     assert pull_records(user_client)["cursor"] == 0
 

@@ -71,7 +71,7 @@ def test_rejected_settings_have_a_null_id(user_client):
         ("challengeScores", "score", 151),
         ("challengeScores", "at", "2027-01-08T12:05:00.001Z"),
         ("paperAttempts", "answers", {"q1": 4}),
-        ("paperAttempts", "answers", dict.fromkeys(range(1001), 0)),
+        ("paperAttempts", "answers", dict.fromkeys(range(301), 0)),
         ("settings", "dailyNewGoal", 4),
         ("settings", "reminderTime", "24:00"),
         ("settings", "nickname", "a" * 21),

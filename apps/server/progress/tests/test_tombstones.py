@@ -64,16 +64,16 @@ def test_later_edit_restores_a_deleted_word(user_client):
     assert (word["deleted"], word["meaningZh"]) == (False, "樱花树")
 
 
-def test_tombstone_of_another_user_removes_no_card(user_client, client_factory, other_user):
+def test_tombstone_of_another_user_removes_no_card(user_client, other_client):
     push_records(user_client, customWords=[WORD], cards=[CARD])
 
-    push_records(client_factory(other_user), customWords=[TOMBSTONE])
+    push_records(other_client, customWords=[TOMBSTONE])
 
     assert pull_records(user_client)["cards"] == [CARD]
 
 
-def test_tombstone_of_another_user_blocks_no_card(user_client, client_factory, other_user):
-    push_records(client_factory(other_user), customWords=[TOMBSTONE])
+def test_tombstone_of_another_user_blocks_no_card(user_client, other_client):
+    push_records(other_client, customWords=[TOMBSTONE])
 
     push_records(user_client, customWords=[WORD], cards=[CARD])
 
