@@ -108,7 +108,7 @@ def resolve_words(listed_words: Iterable[ListedWord], vocabulary: Vocabulary) ->
 
 
 def sort_by_frequency(items: Iterable[BookItem], vocabulary: Vocabulary) -> list[BookItem]:
-    return sorted(items, key=lambda item: vocabulary.get_frequency_rank(item.lexeme))
+    return sorted(items, key=lambda item: vocabulary.compute_frequency_key(item.lexeme))
 
 
 def build_book(book_id: str, items: Iterable[BookItem], vocabulary: Vocabulary) -> list[Word]:

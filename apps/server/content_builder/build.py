@@ -5,6 +5,7 @@ from pathlib import Path
 
 from content_builder.books import build_books
 from content_builder.corpus import Corpus
+from content_builder.dictionaries import DefinitionIndex
 from content_builder.download import download_sources
 from content_builder.exclusions import EXCLUSIONS_DIRECTORY, load_exclusions
 from content_builder.jmdict import load_entries
@@ -43,4 +44,4 @@ def create_vocabulary(sources: Sources) -> Vocabulary:
     jlpt_ids = (word.jmdict_id for words in sources.jlpt_words.values() for word in words)
     lexicon = Lexicon(entries, preferred_ids=filter(None, jlpt_ids))
     corpus = Corpus(sources.sentences, lexicon)
-    return Vocabulary(lexicon, sources.definitions, corpus, exclusions)
+    return Vocabulary(lexicon, DefinitionIndex(sources.definitions, lexicon), corpus, exclusions)

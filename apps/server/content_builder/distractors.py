@@ -37,16 +37,22 @@ def find_spelling_distractors(word: Word, pool: Sequence[Word], lexicon: Lexicon
     return sorted(spellings, key=set(extract_kanji(word.written_form)).isdisjoint)
 
 
-def find_meaning_distractors(word: Word, pool: Sequence[Word]) -> list[str]:
+def find_meaning_distractors(word: Word, pool: Sequence[Word], lexicon: Lexicon) -> list[str]:
     """Return meanings of the same part of speech that share no character with `word` or each other.
 
-    Chinese synonyms usually share a character (争论, 辩论), so this also removes most of them.
+    Chinese synonyms usually share a character (争论, 辩论). The others (一定, 千万) are detected by
+    a shared English gloss in JMdict.
     """
+    english_glosses = lexicon.get_english_glosses(word.written_form)
     used_characters = set(extract_kanji(word.written_form + word.meaning_zh))
     meanings = []
     for other in pool:
         characters = extract_kanji(other.written_form + other.meaning_zh)
-        if other.pos == word.pos and used_characters.isdisjoint(characters):
+        if (
+            other.pos == word.pos
+            and used_characters.isdisjoint(characters)
+            and english_glosses.isdisjoint(lexicon.get_english_glosses(other.written_form))
+        ):
             meanings.append(other.meaning_zh)
             used_characters.update(characters)
     return meanings

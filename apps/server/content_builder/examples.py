@@ -3,7 +3,7 @@
 from collections.abc import Collection, Iterable, Sequence
 
 from content_builder.corpus import Occurrence
-from content_builder.glosses import normalize_gloss
+from content_builder.glosses import contains_gloss
 from content_builder.records import Sentence
 
 _IDEAL_SENTENCE_LENGTH = 16
@@ -17,12 +17,11 @@ def select_example(
     A translation that contains one of `glosses` is evidence that the sentence uses a published
     sense, so it ranks first. Next come `linked_examples`, which a dictionary wrote for the word.
     """
-    normalized_glosses = [normalize_gloss(gloss) for gloss in glosses]
 
     def rank_occurrence(occurrence: Occurrence) -> tuple[bool, bool, int, int]:
         sentence = occurrence.sentence
         return (
-            not any(gloss in sentence.chinese for gloss in normalized_glosses),
+            not contains_gloss(sentence.chinese, glosses),
             sentence not in linked_examples,
             occurrence.source_index,
             abs(len(sentence.japanese) - _IDEAL_SENTENCE_LENGTH),

@@ -1,9 +1,11 @@
-"""Splits the Chinese text of a dictionary sense into short glosses."""
+"""Splits a dictionary sense into short glosses and joins the selected ones."""
 
 import re
+from collections.abc import Iterable
 
 from content_builder.text import HAN_RANGE, convert_to_simplified, is_simplified
 
+GLOSS_SEPARATOR = "；"
 MAX_GLOSS_LENGTH = 8
 
 _CLAUSE_SEPARATOR_PATTERN = re.compile(r"[；，。,;！!？?](?![^（]*）)")
@@ -39,6 +41,26 @@ def split_glosses(text: str) -> list[str]:
 def normalize_gloss(gloss: str) -> str:
     """Return the form in which the glosses of two sources are compared."""
     return re.sub("(?<=.)的$", "", _NOTE_PATTERN.sub("", gloss))
+
+
+def contains_gloss(text: str, glosses: Iterable[str]) -> bool:
+    return any(normalize_gloss(gloss) in text for gloss in glosses)
+
+
+def format_meaning(glosses: Iterable[str]) -> str:
+    """Join `glosses`, without those that only repeat an earlier one."""
+    distinct_glosses: list[str] = []
+    for gloss in glosses:
+        if not any(_is_redundant(gloss, earlier_gloss) for earlier_gloss in distinct_glosses):
+            distinct_glosses.append(gloss)
+    return GLOSS_SEPARATOR.join(distinct_glosses)
+
+
+def _is_redundant(gloss: str, earlier_gloss: str) -> bool:
+    """Match one character of `earlier_gloss` (窗户, 窗) or its adverbial form (慢慢, 慢慢地)."""
+    if len(gloss) == 1:
+        return gloss in normalize_gloss(earlier_gloss)
+    return gloss.removesuffix("地") == earlier_gloss.removesuffix("地") and len(earlier_gloss) > 1
 
 
 def _filter_note(note: re.Match[str]) -> str:

@@ -4,34 +4,37 @@ import re
 from collections.abc import Collection, Iterator
 
 from content_builder.exclusions import WILDCARD
+from content_builder.grammar_text import normalize_tildes, split_lines
 from content_builder.records import Word
 from content_builder.sources.learnjapan import GrammarNote
-from content_builder.text import HAN_RANGE, has_kana, has_kanji
+from content_builder.text import HAN_RANGE, convert_to_simplified, has_kana, has_kanji
 
-MAX_GLOSS_LENGTH = 32
-
+_MAX_GLOSS_LENGTH = 32
 _LABEL_PATTERN = re.compile(rf"\s*[\[【]([{HAN_RANGE}、，/ ]+)[]】]")
 _CHINESE_TEXT = f"[{HAN_RANGE}…～~、/／（）]"
 _QUOTED_TRANSLATION_PATTERN = re.compile(f"“((?:{_CHINESE_TEXT}|[，？AB]){{2,}})”")
 _USAGE_CLAUSE_PATTERN = re.compile(
-    rf"(?<![{HAN_RANGE}])(?:表示|用于|用来|询问|提示)(?:{_CHINESE_TEXT}|[12]){{2,}}(?<!时)(?=[，。；：\s]|$)"
+    rf"(?:(?<![{HAN_RANGE}])|(?<=而是))(?:表示|用于|用来|询问|提示)"
+    rf"(?:{_CHINESE_TEXT}|[12]){{2,}}(?<!时)(?=[，。；：\s]|$)"
 )
 _CLAUSE_PATTERN = re.compile(rf"(?<![^，。；：\s]){_CHINESE_TEXT}{{4,}}(?<!时)(?=[，。；：\s]|$)")
 
 
 def build_grammar_word(note: GrammarNote, excluded_glosses: Collection[str]) -> Word | None:
     """Return the card of `note`, or None if it has no Japanese pattern or no usable gloss."""
-    pattern = re.sub("[~〜]", "～", _LABEL_PATTERN.sub("", note.pattern))
+    # The notes spell the particle へ with the katakana of the same shape.
+    pattern = normalize_tildes(_LABEL_PATTERN.sub("", note.pattern)).replace("～ヘ", "～へ")
     glosses = (
         gloss
         for gloss in _generate_glosses(note)
-        if has_kanji(gloss) and len(gloss) <= MAX_GLOSS_LENGTH and gloss not in excluded_glosses
+        if has_kanji(gloss) and len(gloss) <= _MAX_GLOSS_LENGTH and gloss not in excluded_glosses
     )
     gloss = next(glosses, None)
     if not gloss or not has_kana(pattern) or WILDCARD in excluded_glosses:
         return None
-    lines = (line.strip() for line in f"{note.summary}\n{note.explanation}".splitlines())
-    explanation_lines = [line for line in lines if _join_senses(line) not in gloss]
+    gloss = normalize_tildes(gloss if has_kana(gloss) else convert_to_simplified(gloss))
+    lines = [*split_lines(note.summary), *split_lines(note.explanation)]
+    explanation_lines = [line for line in lines if _join_senses(line).strip("“”") not in gloss]
     return Word(
         id=note.id,
         kanji=None,

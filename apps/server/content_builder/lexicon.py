@@ -1,7 +1,7 @@
 """Identifies the dictionary word behind a headword and a reading, so that sources can be joined."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 
 from content_builder.jmdict import Entry
@@ -30,7 +30,11 @@ _DEINFLECTION_RULES = [
     ("する", "", IRREGULAR_VERB),
     ("だ", "", NA_ADJECTIVE),
 ]
-_IRREGULAR_FORMS = {("来ます", "きます"): ("来る", "くる")}
+# The rules cannot derive 来る, and they derive the literary 足る before 足りる.
+_IRREGULAR_FORMS = {
+    ("来ます", "きます"): ("来る", "くる"),
+    ("足ります", "たります"): ("足りる", "たりる"),
+}
 _MIN_STEM_LENGTH = 2
 
 
@@ -83,6 +87,16 @@ class Lexicon:
         entries = self._entries_by_form.get(spelling, ())
         return {convert_to_hiragana(reading) for entry in entries for reading in entry.readings}
 
+    def get_english_glosses(self, form: str) -> set[str]:
+        """Return every English gloss of every entry that has `form`."""
+        entries = self._entries_by_form.get(form, ())
+        return {gloss for entry in entries for gloss in entry.english_glosses}
+
+    def infer_reading(self, spelling: str) -> str | None:
+        """Return the usual reading of `spelling`, or None if it has several (札: さつ, ふだ)."""
+        entries = _prefer_common(self._entries_by_form.get(spelling, ()))
+        return entries[0].readings[0] if len(entries) == 1 else None
+
     def find_lexeme(
         self, headword: str, reading: str, jmdict_id: int | None = None
     ) -> Lexeme | None:
@@ -96,7 +110,7 @@ class Lexicon:
                 and (required_term is None or required_term in get_main_terms(entry.tags))
             ]
             # A list's id of an uncommon entry is usually a mistake (ボタン as 牡丹).
-            entries = [entry for entry in entries if entry.is_common] or entries
+            entries = _prefer_common(entries)
             entries = [entry for entry in entries if entry.id == jmdict_id] or entries
             if entries and has_kanji(form):
                 return self._select_by_spelling(entries, form, kana)
@@ -117,6 +131,10 @@ class Lexicon:
         if len(entries) > 1:
             entries = [entry for entry in entries if entry.is_usually_kana]
         return Lexeme(min(entries, key=self._get_rank), None, kana) if entries else None
+
+
+def _prefer_common(entries: Sequence[Entry]) -> list[Entry]:
+    return [entry for entry in entries if entry.is_common] or list(entries)
 
 
 def _are_variants(spelling: str, other_spelling: str) -> bool:

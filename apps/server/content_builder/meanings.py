@@ -9,16 +9,21 @@ from content import japanese
 from content_builder.glosses import normalize_gloss
 from content_builder.records import Definition
 
-DictionaryName = Literal["tufs", "wiktionary", "krdict"]
+DictionaryName = Literal["tufs", "wiktionary", "krdict", "wiktionary_fallback"]
 
 MAX_GLOSS_COUNT = 3
 
 # TUFS is written for learners. krdict pairs Japanese with Chinese only through Korean.
-_DICTIONARY_WEIGHTS: dict[DictionaryName, float] = {"tufs": 1.7, "wiktionary": 1.1, "krdict": 1.0}
+_DICTIONARY_WEIGHTS: dict[DictionaryName, float] = {
+    "tufs": 1.7,
+    "wiktionary": 1.1,
+    "krdict": 1.0,
+    "wiktionary_fallback": 1.0,
+}
 _AGREEMENT_BONUS = 1.0
 _COGNATE_BONUS = 1.0
-_DEFINITION_FACTOR = 0.4
-_MIN_DEFINITION_LENGTH = 5
+_DESCRIPTION_FACTOR = 0.4
+_MIN_DESCRIPTION_LENGTH = 5
 _MIN_SCORE_RATIO = 0.6
 
 
@@ -26,7 +31,7 @@ _MIN_SCORE_RATIO = 0.6
 class Candidate:
     gloss: str
     score: float
-    source_count: int
+    dictionary_count: int
 
 
 def rank_candidates(
@@ -49,20 +54,20 @@ def rank_candidates(
         Candidate(
             # A note such as （才能等） narrows a gloss, so a variant without one is preferred.
             gloss=min(variants[gloss], key=lambda variant: "（" in variant),
-            score=_combine_scores(gloss, source_scores, cognate),
-            source_count=len(source_scores),
+            score=_combine_scores(gloss, dictionary_scores, cognate),
+            dictionary_count=len(dictionary_scores),
         )
-        for gloss, source_scores in scores.items()
+        for gloss, dictionary_scores in scores.items()
     ]
     return sorted(candidates, key=lambda candidate: -candidate.score)
 
 
-def _combine_scores(gloss: str, source_scores: Sequence[float], cognate: str) -> float:
-    score = sum(source_scores) + (_COGNATE_BONUS if gloss == cognate and len(gloss) > 1 else 0)
-    if len(source_scores) > 1:
+def _combine_scores(gloss: str, dictionary_scores: Sequence[float], cognate: str) -> float:
+    score = sum(dictionary_scores) + (_COGNATE_BONUS if gloss == cognate and len(gloss) > 1 else 0)
+    if len(dictionary_scores) > 1:
         return score + _AGREEMENT_BONUS
-    # A long gloss that no other source has is usually a definition, not an equivalent.
-    return score * _DEFINITION_FACTOR if len(gloss) >= _MIN_DEFINITION_LENGTH else score
+    # A long gloss that no other dictionary has is usually a description, not an equivalent.
+    return score * _DESCRIPTION_FACTOR if len(gloss) >= _MIN_DESCRIPTION_LENGTH else score
 
 
 def select_candidates(
@@ -86,4 +91,4 @@ def _is_strong(candidate: Candidate, best_candidate: Candidate) -> bool:
     if len(best_candidate.gloss) == 1:
         # One character is ambiguous (下), so the first gloss of any dictionary may accompany it.
         min_score = min(min_score, *_DICTIONARY_WEIGHTS.values())
-    return candidate.source_count > 1 or candidate.score >= min_score
+    return candidate.dictionary_count > 1 or candidate.score >= min_score

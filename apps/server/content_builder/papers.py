@@ -12,11 +12,10 @@ from content_builder.distractors import (
     find_reading_distractors,
     find_spelling_distractors,
 )
-from content_builder.glosses import normalize_gloss
+from content_builder.glosses import GLOSS_SEPARATOR, contains_gloss
 from content_builder.lexicon import Lexicon
 from content_builder.records import Word
-from content_builder.text import compute_digest
-from content_builder.vocabulary import GLOSS_SEPARATOR
+from content_builder.text import HAN_RANGE, compute_digest
 
 PAPERS_PER_LEVEL = 3
 
@@ -106,7 +105,7 @@ def build_question(
             distractors = find_spelling_distractors(word, _shuffle_words(pool, word.id), lexicon)
         case "meaning":
             prompt, answer = word.written_form, word.meaning_zh
-            distractors = find_meaning_distractors(word, _shuffle_words(pool, word.id))
+            distractors = find_meaning_distractors(word, _shuffle_words(pool, word.id), lexicon)
     if len(distractors) < _DISTRACTOR_COUNT or not word.example_ja:
         return None
     options = [answer, *distractors[:_DISTRACTOR_COUNT]]
@@ -149,10 +148,16 @@ def _is_suitable(word: Word, question_type: QuestionType) -> bool:
 
 
 def _is_testable(word: Word) -> bool:
-    """The example must show the word once, uninflected, and its translation must have a gloss."""
-    glosses = map(normalize_gloss, word.meaning_zh.split(GLOSS_SEPARATOR))
-    return (word.example_ja or "").count(word.written_form) == 1 and any(
-        gloss in (word.example_zh or "") for gloss in glosses
+    """The example must show the word once, uninflected, and its translation must have a gloss.
+
+    A word inside a compound is rejected, because it can change its reading or meaning (二泊).
+    """
+    sentence, written_form = word.example_ja or "", re.escape(word.written_form)
+    compound_pattern = rf"[{HAN_RANGE}\dおご]{written_form}|{written_form}[{HAN_RANGE}]"
+    return (
+        sentence.count(word.written_form) == 1
+        and not (word.kanji and re.search(compound_pattern, sentence))
+        and contains_gloss(word.example_zh or "", word.meaning_zh.split(GLOSS_SEPARATOR))
     )
 
 

@@ -1,6 +1,6 @@
 """Maps JMdict part-of-speech tags to the terms of Chinese classrooms."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 
 GODAN_VERB = "一类动词"
 ICHIDAN_VERB = "二类动词"
@@ -48,19 +48,30 @@ def get_main_terms(tags: Sequence[str]) -> list[str]:
 
 
 def format_part_of_speech(
-    tags: Sequence[str], *, is_nominal: bool = False, is_plain_noun: bool = False
+    tags: Sequence[str],
+    *,
+    is_nominal: bool = False,
+    is_plain_noun: bool = False,
+    excluded_terms: Collection[str] = (),
 ) -> str:
     """Return at most two terms, such as 名词·三类动词 or 一类动词·他动; "" if no tag has one.
 
-    JMdict also tags nouns as adverbs (夏) and as する verbs (笑顔) where classrooms do not.
-    UniDic's classes `is_nominal` and `is_plain_noun` remove those two terms.
+    JMdict also tags nouns as adverbs (夏), する verbs (笑顔) and adjectives (大人) where classrooms
+    do not. UniDic's classes `is_nominal` and `is_plain_noun` remove those terms.
     """
-    terms = get_main_terms(tags) or _convert_tags(tags, _MINOR_TERMS_BY_TAG_PREFIX)
-    if is_nominal and NOUN in terms and ADVERB in terms:
-        terms.remove(ADVERB)
-    if is_plain_noun and NOUN in terms and IRREGULAR_VERB in terms:
-        terms.remove(IRREGULAR_VERB)
-    transitivity = _convert_tags(tags, _TRANSITIVITY_BY_TAG)
+    main_terms, minor_terms, transitivity = (
+        [term for term in _convert_tags(tags, terms_by_prefix) if term not in excluded_terms]
+        for terms_by_prefix in (
+            _MAIN_TERMS_BY_TAG_PREFIX,
+            _MINOR_TERMS_BY_TAG_PREFIX,
+            _TRANSITIVITY_BY_TAG,
+        )
+    )
+    terms = main_terms or minor_terms
+    if is_nominal and NOUN in terms:
+        terms = [term for term in terms if term != ADVERB]
+    if is_plain_noun and terms[:1] == [NOUN]:
+        terms = [term for term in terms if term not in {IRREGULAR_VERB, NA_ADJECTIVE}]
     if terms and len(transitivity) == 1:
         terms += transitivity
     return "·".join(terms[:_MAX_TERM_COUNT])

@@ -35,7 +35,10 @@ class Sentence:
 
 @dataclass(frozen=True, slots=True)
 class Definition:
-    """The glosses of one source row. Weights are comparable only within that source."""
+    """The glosses of one source row. Weights are comparable only within that source.
+
+    `reading` is empty if the row has a kanji headword and does not state its reading.
+    """
 
     headword: str
     reading: str

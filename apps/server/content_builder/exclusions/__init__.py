@@ -18,6 +18,7 @@ class Exclusions:
     example_digests: dict[WordKey, set[str]] = field(default_factory=dict)
     book_ids: dict[WordKey, set[str]] = field(default_factory=dict)
     pitch_accents: dict[WordKey, set[str]] = field(default_factory=dict)
+    parts_of_speech: dict[WordKey, set[str]] = field(default_factory=dict)
     sentence_digests: set[str] = field(default_factory=set)
     jmdict_ids: set[int] = field(default_factory=set)
     grammar_glosses: dict[str, set[str]] = field(default_factory=dict)
@@ -29,6 +30,7 @@ def load_exclusions(directory: Path) -> Exclusions:
         example_digests=_read_values_by_word(directory / "examples.tsv"),
         book_ids=_read_values_by_word(directory / "book_words.tsv"),
         pitch_accents=_read_values_by_word(directory / "pitch_accents.tsv"),
+        parts_of_speech=_read_values_by_word(directory / "parts_of_speech.tsv"),
         sentence_digests={row[0] for row in _read_rows(directory / "sentences.tsv")},
         jmdict_ids={int(row[0]) for row in _read_rows(directory / "jmdict_entries.tsv")},
         grammar_glosses={

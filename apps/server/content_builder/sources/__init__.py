@@ -37,36 +37,36 @@ class Sources:
     sentences: list[list[Sentence]]
 
 
-def load_sources(directory: Path) -> Sources:
-    tufs_definitions = tufs.parse_definitions(directory / "tufs/vmod_ja_zt.sql")
+def load_sources(cache_directory: Path) -> Sources:
+    tufs_definitions = tufs.parse_definitions(cache_directory / "tufs/vmod_ja_zt.sql")
+    wiktionary_definitions = wiktionary.parse_definitions(
+        sorted(cache_directory.glob("zhwiktionary/terms-*.json.gz"))
+    )
     return Sources(
         jlpt_words={
-            level: jlpt.parse_words(directory / f"jlpt-waller/{level.lower()}.csv")
+            level: jlpt.parse_words(cache_directory / f"jlpt-waller/{level.lower()}.csv")
             for level in JLPT_LEVELS
         },
-        biaori_words=learnjapan.parse_words(directory / "learnjapan/words.csv"),
-        minna_words=minna.parse_words(directory / "minna/vocab.json"),
-        genki_words=genki.parse_words(directory / "genki/vocab.json"),
-        kaoyan_words=kaoyan.parse_words(directory / "kaoyan-203/exam-203-sources.json"),
-        college_words=syllabus.parse_words(directory / "syllabus/official_vocab_2023.csv"),
-        grammar_notes=learnjapan.parse_grammar_notes(directory / "learnjapan/grammar.csv"),
+        biaori_words=learnjapan.parse_words(cache_directory / "learnjapan/words.csv"),
+        minna_words=minna.parse_words(cache_directory / "minna/vocab.json"),
+        genki_words=genki.parse_words(cache_directory / "genki/vocab.json"),
+        kaoyan_words=kaoyan.parse_words(cache_directory / "kaoyan-203/exam-203-sources.json"),
+        college_words=syllabus.parse_words(cache_directory / "syllabus/official_vocab_2023.csv"),
+        grammar_notes=learnjapan.parse_grammar_notes(cache_directory / "learnjapan/grammar.csv"),
         definitions={
             "tufs": tufs_definitions,
-            "wiktionary": [
-                definition
-                for path in sorted(directory.glob("zhwiktionary/terms-*.json.gz"))
-                for definition in wiktionary.parse_definitions(path)
-            ],
+            "wiktionary": wiktionary_definitions.primary,
+            "wiktionary_fallback": wiktionary_definitions.fallback,
             "krdict": [
                 definition
-                for path in sorted(directory.glob("krdict/*.xml"))
+                for path in sorted(cache_directory.glob("krdict/*.xml"))
                 for definition in krdict.parse_definitions(path)
             ],
         },
         sentences=[
             [sentence for definition in tufs_definitions for sentence in definition.examples],
-            tatoeba.parse_sentences(directory / "tatoeba/dev.txt")
-            + tatoeba.parse_sentences(directory / "tatoeba/test.txt"),
-            jec.parse_sentences(directory / "jec/JEC_basic_sentence_v1-2.csv"),
+            tatoeba.parse_sentences(cache_directory / "tatoeba/dev.txt")
+            + tatoeba.parse_sentences(cache_directory / "tatoeba/test.txt"),
+            jec.parse_sentences(cache_directory / "jec/JEC_basic_sentence_v1-2.csv"),
         ],
     )

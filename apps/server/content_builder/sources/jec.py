@@ -5,7 +5,8 @@ from pathlib import Path
 
 from content_builder.records import Sentence
 
-_PLACEHOLDER_PATTERN = re.compile("[A-Za-zＡ-Ｚａ-ｚ〜～○]")
+# The corpus writes an unspecified subject as それが, which is unnatural without a context.
+_PLACEHOLDER_PATTERN = re.compile("[A-Za-zＡ-Ｚａ-ｚ〜～○]|^それら?が")
 
 
 def parse_sentences(path: Path) -> list[Sentence]:

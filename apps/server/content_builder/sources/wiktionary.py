@@ -3,13 +3,16 @@
 import gzip
 import json
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from pathlib import Path
+from typing import NamedTuple
 
 from content_builder.glosses import split_glosses
 from content_builder.records import Definition
-from content_builder.text import convert_to_simplified, has_kanji
+from content_builder.text import KANA_RANGE, convert_to_simplified, has_kanji
 
+# The weight of a gloss decreases with its position in the row.
+_POSITION_EXPONENT = -0.6
 _REJECTED_TAGS = {
     "Internet",
     "archaic",
@@ -32,21 +35,53 @@ _REJECTED_TEXT_PATTERN = re.compile(
 )
 # On a kana headword, "【刷る】" or "刷る，摺る：" names the spellings that own the sense.
 _SPELLINGS_PATTERN = re.compile(r"^(?:【(.+?)】|([^：（(]+)：)\s*(?=\S)")
+_USAGE_NOTE_PATTERN = re.compile(r"^\[.*?]")
+# An untagged row states its reading and word class in the text: "拝見【はいけん】\n名·他サ 拜读".
+_READING_PATTERN = re.compile(f"[^【]+【([{KANA_RANGE}ー]+)】")
+_WORD_CLASS = "(?:[自他]{1,2}·?(?:五|[上下]一|サ)?|形[动動]|[连連][体體]|接[头尾续]?|[名副形代感])"
+_WORD_CLASSES_PATTERN = re.compile(rf"^{_WORD_CLASS}(?:[·・]{_WORD_CLASS})*(?: +|$)", re.M)
 
 
-def parse_definitions(path: Path) -> Iterator[Definition]:
-    for headword, reading, tags, senses, *_ in json.loads(gzip.decompress(path.read_bytes())):
-        if not tags or _REJECTED_TAGS.intersection(tags) or (has_kanji(headword) and not reading):
-            continue
-        lines = filter(None, map(_extract_gloss_line, senses))
-        for sense_index, line in enumerate(lines, 1):
-            spellings, text = _split_spellings(headword, line)
-            gloss_weights = {
-                gloss: (sense_index * gloss_index) ** -0.6
-                for gloss_index, gloss in enumerate(split_glosses(text), 1)
-            }
-            for spelling in spellings:
-                yield Definition(spelling, reading or headword, gloss_weights)
+class ParsedDefinitions(NamedTuple):
+    """`fallback` holds the less reliable rows: those without tags or without a reading."""
+
+    primary: list[Definition]
+    fallback: list[Definition]
+
+
+def parse_definitions(paths: Iterable[Path]) -> ParsedDefinitions:
+    definitions = ParsedDefinitions([], [])
+    for path in paths:
+        for headword, reading, tags, senses, *_ in json.loads(gzip.decompress(path.read_bytes())):
+            if _REJECTED_TAGS.intersection(tags) or not senses:
+                continue
+            kana = reading or ("" if has_kanji(headword) else headword)
+            if tags and kana:
+                definitions.primary.extend(_parse_senses(headword, kana, senses))
+            else:
+                definitions.fallback.extend(_parse_fallback_row(headword, kana, senses))
+    return definitions
+
+
+def _parse_fallback_row(headword: str, reading: str, senses: list[str]) -> Iterator[Definition]:
+    heading = _READING_PATTERN.match(senses[0])
+    return _parse_senses(
+        headword,
+        reading or (heading[1] if heading else ""),
+        [_WORD_CLASSES_PATTERN.sub("", sense).replace("== 日语 ==", "") for sense in senses],
+    )
+
+
+def _parse_senses(headword: str, reading: str, senses: list[str]) -> Iterator[Definition]:
+    lines = filter(None, map(_extract_gloss_line, senses))
+    for sense_index, line in enumerate(lines, 1):
+        spellings, text = _split_spellings(headword, line)
+        gloss_weights = {
+            gloss: (sense_index * gloss_index) ** _POSITION_EXPONENT
+            for gloss_index, gloss in enumerate(split_glosses(_USAGE_NOTE_PATTERN.sub("", text)), 1)
+        }
+        for spelling in spellings:
+            yield Definition(spelling, reading, gloss_weights)
 
 
 def _extract_gloss_line(sense: str) -> str | None:

@@ -1,4 +1,5 @@
 from content_builder.corpus import Corpus
+from content_builder.dictionaries import DefinitionIndex
 from content_builder.exclusions import Exclusions
 from content_builder.jmdict import UNRANKED_BAND, Entry
 from content_builder.lexicon import Lexicon
@@ -15,10 +16,12 @@ def build_entry(entry_id, spellings, readings, **overrides):
     """`spellings` and `readings` are space-separated."""
     defaults = {
         "tags": (NOUN_TAG,),
+        "other_tags": (),
         "is_usually_kana": not spellings,
         "is_common": True,
         "ranked_readings": tuple(readings.split()),
         "frequency_band": UNRANKED_BAND,
+        "english_glosses": (),
     }
     return Entry(
         entry_id, tuple(spellings.split()), tuple(readings.split()), **defaults | overrides
@@ -38,7 +41,8 @@ def build_word(kanji, kana, meaning_zh, **overrides):
 def build_vocabulary(entries, definitions, sentences=(), **exclusions):
     lexicon = Lexicon(entries, [])
     corpus = Corpus([sentences], lexicon)
-    return Vocabulary(lexicon, {"wiktionary": definitions}, corpus, Exclusions(**exclusions))
+    definition_index = DefinitionIndex({"wiktionary": definitions}, lexicon)
+    return Vocabulary(lexicon, definition_index, corpus, Exclusions(**exclusions))
 
 
 def write_file(path, text):

@@ -26,10 +26,15 @@ COPY t_usage_inst_rel (usage_id, inst_id) FROM stdin;
 """
 
 
-def parse_wiktionary_row(tmp_path, *row):
+def parse_wiktionary_file(tmp_path, *row):
     path = tmp_path / "terms.json.gz"
     path.write_bytes(gzip.compress(json.dumps([[*row, [], 0]]).encode()))
-    return [(item.headword, *item.gloss_weights) for item in wiktionary.parse_definitions(path)]
+    return wiktionary.parse_definitions([path])
+
+
+def parse_wiktionary_row(tmp_path, *row):
+    definitions = parse_wiktionary_file(tmp_path, *row).primary
+    return [(definition.headword, *definition.gloss_weights) for definition in definitions]
 
 
 def parse_krdict_entry(tmp_path, japanese, chinese, lexical_unit="단어"):
@@ -64,9 +69,29 @@ def test_tufs_yields_each_reading_of_the_selected_usages(tmp_path):
     assert [definition.reading for definition in definitions] == ["とり", "きゅう", "く"]
 
 
-@pytest.mark.parametrize("tags", [[], ["character"], ["名词", "archaic"], ["动词", "yodan"]])
-def test_wiktionary_skips_untagged_and_nonstandard_rows(tmp_path, tags):
-    assert parse_wiktionary_row(tmp_path, "鳥", "とり", tags, ["鳥"]) == []
+@pytest.mark.parametrize("tags", [["character"], ["名词", "archaic"], ["动词", "yodan"]])
+def test_wiktionary_skips_nonstandard_rows(tmp_path, tags):
+    assert parse_wiktionary_file(tmp_path, "鳥", "とり", tags, ["鳥"]) == ([], [])
+
+
+@pytest.mark.parametrize(("reading", "tags"), [("とり", []), ("", ["名词"])])
+def test_wiktionary_row_without_tags_or_a_reading_is_a_fallback(tmp_path, reading, tags):
+    definitions = parse_wiktionary_file(tmp_path, "鳥", reading, tags, ["鳥"])
+
+    assert definitions == ([], [Definition("鳥", reading, {"鸟": 1})])
+
+
+@pytest.mark.parametrize("sense", ["鳥【とり】\n名·他サ 鳥", "鳥【とり】\n名\n== 日语 ==\n鳥"])
+def test_wiktionary_reads_an_untagged_row_from_its_text(tmp_path, sense):
+    definitions = parse_wiktionary_file(tmp_path, "鳥", "", [], [sense])
+
+    assert definitions.fallback == [Definition("鳥", "とり", {"鸟": 1})]
+
+
+def test_wiktionary_removes_a_leading_usage_note(tmp_path):
+    assert parse_wiktionary_row(tmp_path, "でも", "", ["助词"], ["[表示转折]但是"]) == [
+        ("でも", "但是")
+    ]
 
 
 @pytest.mark.parametrize("sense", ["euphhumor\n小偷", "arch\n雞", "日本姓氏", "妓女"])

@@ -1,6 +1,6 @@
 import pytest
 
-from content_builder.glosses import normalize_gloss, split_glosses
+from content_builder.glosses import format_meaning, normalize_gloss, split_glosses
 
 
 @pytest.mark.parametrize(
@@ -24,3 +24,15 @@ def test_split_glosses(text, expected):
 
 def test_normalize_gloss_removes_notes_and_the_final_particle():
     assert normalize_gloss("（颜色）蓝色的") == "蓝色"
+
+
+@pytest.mark.parametrize(
+    ("glosses", "expected"),
+    [
+        pytest.param(["窗户", "窗"], "窗户", id="character of an earlier gloss"),
+        pytest.param(["慢慢", "慢慢地"], "慢慢", id="adverbial form"),
+        pytest.param(["土", "土地"], "土；土地", id="longer word"),
+    ],
+)
+def test_format_meaning_omits_only_redundant_glosses(glosses, expected):
+    assert format_meaning(glosses) == expected

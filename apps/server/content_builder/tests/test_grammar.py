@@ -1,6 +1,7 @@
 import pytest
 
 from content_builder.grammar import build_grammar_word
+from content_builder.grammar_text import split_lines
 from content_builder.sources.learnjapan import GrammarNote
 
 
@@ -48,3 +49,25 @@ def test_note_without_a_japanese_pattern_is_omitted():
 
 def test_wildcard_exclusion_omits_the_note():
     assert build_card(summary="容易", excluded={"*"}) is None
+
+
+def test_pattern_spells_the_particle_in_hiragana():
+    assert build_card(pattern="~\N{KATAKANA LETTER HE}~", summary="方向").kana == "～へ～"
+
+
+def test_gloss_is_converted_to_simplified_script():
+    assert build_card(summary="傳聞").meaning_zh.splitlines()[0] == "传闻"
+
+
+@pytest.mark.parametrize(
+    ("explanation", "expected"),
+    [
+        pytest.param("动＋ながら 表示同时", ["动＋ながら", "表示同时"], id="space as a line break"),
+        pytest.param("两种用法。1)时间", ["两种用法。", "1)时间"], id="numbered item"),
+        pytest.param("[名1 物主]は", ["[名1 物主]は"], id="space inside brackets"),
+        pytest.param("名词 + 动词", ["名词＋动词"], id="space after an operator"),
+        pytest.param("ない->なく", ["ない→なく"], id="arrow"),
+    ],
+)
+def test_split_lines(explanation, expected):
+    assert split_lines(explanation) == expected

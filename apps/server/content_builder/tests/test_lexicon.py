@@ -24,6 +24,8 @@ LEXICON = Lexicon(
         build_entry(9, "牡丹", "ぼたん ボタン", is_common=False),
         build_entry(10, "", "ボタン"),
         build_entry(11, "早い 速い", "はやい"),
+        build_entry(12, "足る", "たる", tags=(GODAN_TAG,)),
+        build_entry(13, "足りる", "たりる", tags=(ICHIDAN_TAG,)),
     ],
     preferred_ids=[],
 )
@@ -74,6 +76,10 @@ def test_jmdict_id_of_an_uncommon_homophone_is_ignored():
     assert LEXICON.find_lexeme("ボタン", "ボタン", jmdict_id=9).entry.id == 10
 
 
+def test_polite_form_resolves_to_the_modern_verb():
+    assert LEXICON.find_lexeme("足ります", "たります").spelling == "足りる"
+
+
 def test_obscure_reading_is_standardized():
     assert LEXICON.find_lexeme("墓地", "はかち").standardize_reading().kana == "ぼち"
 
@@ -96,6 +102,16 @@ def test_part_of_speech_uses_classroom_terms(tags, is_nominal, expected):
 
 def test_plain_noun_is_not_a_verb():
     assert format_part_of_speech([NOUN_TAG, SURU_NOUN_TAG], is_plain_noun=True) == "名词"
+
+
+def test_plain_noun_is_not_an_adjective():
+    assert format_part_of_speech([NOUN_TAG, "adjectival nouns"], is_plain_noun=True) == "名词"
+
+
+def test_excluded_transitivity_is_omitted():
+    tags = [GODAN_TAG, "intransitive verb"]
+
+    assert format_part_of_speech(tags, excluded_terms={"自动"}) == "一类动词"
 
 
 def test_tags_of_the_installed_jmdict_map_to_classroom_terms():

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from random import Random
 
 import pytest
@@ -65,9 +66,21 @@ def test_spelling_distractors_with_a_shared_kanji_come_first():
 
 
 def test_meaning_distractors_omit_a_meaning_that_shares_a_character():
+    word = build_word("議論", "ぎろん", "争论")
     pool = [build_word("口喧嘩", "くちげんか", "争吵"), POOL[0]]
 
-    assert find_meaning_distractors(build_word("議論", "ぎろん", "争论"), pool) == ["公园"]
+    assert find_meaning_distractors(word, pool, EMPTY_LEXICON) == ["公园"]
+
+
+def test_meaning_distractors_omit_a_word_that_shares_an_english_gloss():
+    entries = [
+        build_entry(1, "必ず", "かならず", english_glosses=("always", "without fail")),
+        build_entry(2, "是非", "ぜひ", english_glosses=("without fail",)),
+    ]
+    word = build_word("必ず", "かならず", "一定")
+    pool = [build_word(None, "ぜひ", "千万"), POOL[0]]
+
+    assert find_meaning_distractors(word, pool, Lexicon(entries, [])) == ["公园"]
 
 
 def test_reading_question_underlines_the_spelling():
@@ -118,3 +131,12 @@ def test_papers_do_not_depend_on_word_order():
 def test_papers_fail_with_too_few_words():
     with pytest.raises(ValueError, match="section meaning needs 10 questions, got 9"):
         build_papers("N5", build_testable_words(89), EMPTY_LEXICON)
+
+
+@pytest.mark.parametrize("template", ["二{}です。", "２{}です。", "お{}です。", "{}品です。"])
+def test_papers_omit_a_word_inside_a_compound(template):
+    word, *other_words = build_testable_words(90)
+    compound_word = replace(word, example_ja=template.format(word.kanji))
+
+    with pytest.raises(ValueError, match="needs 10 questions, got 9"):
+        build_papers("N5", [compound_word, *other_words], EMPTY_LEXICON)

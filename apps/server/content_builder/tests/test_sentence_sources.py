@@ -25,3 +25,9 @@ def test_jec_skips_sentences_with_placeholders(tmp_path):
     path = write_file(tmp_path / "jec.csv", "#1\tXが飛ぶ\tX flies.\tX在飞。\n")
 
     assert jec.parse_sentences(path) == []
+
+
+def test_jec_skips_sentences_with_an_unspecified_subject(tmp_path):
+    path = write_file(tmp_path / "jec.csv", "#1\tそれが飛ぶ\tIt flies.\t那个在飞。\n")
+
+    assert jec.parse_sentences(path) == []
