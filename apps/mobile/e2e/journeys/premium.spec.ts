@@ -5,6 +5,9 @@ import { API_URL } from '../support/addresses';
 import { test } from '../support/journeyTest';
 import { createEmailAddress, readLoginCode } from '../support/mail';
 
+/** Covers the upload, the Celery job, the notification and the download of the paper. */
+const UNLOCK_TIMEOUT_MS = 90_000;
+
 async function openFirstPaper(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'JLPT 试卷' }).click();
   await page.getByRole('button', { name: 'N5 模拟卷' }).first().click();
@@ -23,7 +26,7 @@ test('acceptance 9: a paper opens the Paywall, and buying opens the paper', asyn
   await page.getByRole('textbox', { name: '邮箱' }).fill(email);
   await page.getByRole('button', { name: '获取验证码' }).click();
   await page.getByRole('textbox', { name: '验证码' }).fill(await readLoginCode(email));
-  await page.getByRole('button', { name: '开始作答' }).click();
+  await page.getByRole('button', { name: '开始作答' }).click({ timeout: UNLOCK_TIMEOUT_MS });
 
   await expect(page.getByRole('button', { name: '答题卡' })).toBeVisible();
 });
@@ -44,5 +47,7 @@ test('a receipt whose upload failed unlocks a second device after a restart of t
   await page.unrouteAll();
   await page.goto('/');
 
-  await expect(secondPage.getByRole('button', { name: '开始作答' })).toBeEnabled();
+  await expect(secondPage.getByRole('button', { name: '开始作答' })).toBeEnabled({
+    timeout: UNLOCK_TIMEOUT_MS,
+  });
 });

@@ -110,7 +110,7 @@ test('rejected receipt', async ({ page, openApp, captureScreen }) => {
 test('claimed receipt', async ({ page, openApp, captureScreen }) => {
   const app = await openApp({ account: 'free' });
   await openPaywall(page);
-  await pressBuy(page, '会员已生效');
+  await pressBuy(page, '有效期至');
   await page.getByRole('button', { name: '关于言叶' }).scrollIntoViewIfNeeded();
   await captureScreen('membership-purchased');
   await app.evaluate((device) => device.storeState({ account: 'expired' }));
