@@ -16,6 +16,12 @@ import { selectAttemptsOfPaper, selectDraft } from '../../store/papers/paperSele
 import { selectIsPremium } from '../../store/premium/premiumSlice';
 import { PaperCover } from './PaperCover';
 
+/** The month identifies the sitting of a past paper, and means nothing for a practice paper. */
+function describePaper({ kind, month, questionCount, timeMin }: PaperSummary): string {
+  const size = `${questionCount} 题 · ${timeMin} 分钟`;
+  return kind === 'past' ? `${month} 月真题 · ${size}` : size;
+}
+
 export function PaperRow({ paper }: { paper: PaperSummary }): ReactElement {
   const navigation = useNavigation();
   const isLocked = !useAppSelector(selectIsPremium);
@@ -38,7 +44,7 @@ export function PaperRow({ paper }: { paper: PaperSummary }): ReactElement {
         <Typography variant="heading">{paper.title}</Typography>
         {draft === undefined ? (
           <Typography variant="caption" color="muted">
-            {`${paper.month} 月 · ${paper.questionCount} 题 · ${paper.timeMin} 分钟`}
+            {describePaper(paper)}
           </Typography>
         ) : (
           <DraftProgress draft={draft} />

@@ -40,6 +40,15 @@ test('a level without papers says so', async () => {
   expect(screen.getByText('还没有 N1 试卷')).toBeOnTheScreen();
 });
 
+test.each([
+  ['past', '1 月真题 · 4 题 · 15 分钟'],
+  ['practice', '4 题 · 15 分钟'],
+] as const)('the row of a %s paper shows %s', async (kind, expectedText) => {
+  await openPaperList({ paper: buildPaper({ kind }) });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('a row shows the best score of its attempts', async () => {
   await openPaperList(buildAttemptRecords(buildPaper(), [{ q1: 0 }, { q1: 0, q2: 0, q3: 0 }]));
 

@@ -10,6 +10,7 @@ import { Typography } from '../../components/Typography';
 import { BOOK_CATEGORIES, CATEGORY_LABELS } from '../../domain/bookCategories';
 import { selectCatalog } from '../../store/content/contentSlice';
 import { useAppSelector } from '../../store/hooks';
+import { useIsCompact } from '../common/useIsCompact';
 
 function describePremiumBooks(catalog: WordBook[]): string {
   const labels = BOOK_CATEGORIES.flatMap((category) =>
@@ -22,13 +23,14 @@ function describePremiumBooks(catalog: WordBook[]): string {
 
 export function BenefitList(): ReactElement {
   const catalog = useAppSelector(selectCatalog);
+  const isCompact = useIsCompact();
   const benefits = [
     { icon: LibraryBig, title: '全部词书', description: describePremiumBooks(catalog ?? []) },
     { icon: FileText, title: 'JLPT 试卷', description: '分科目计时，逐题解析' },
     { icon: Trophy, title: '挑战排行榜', description: '查看限时挑战的名次' },
   ];
   return (
-    <View className="gap-4">
+    <View className={isCompact ? 'gap-2' : 'gap-4'}>
       {benefits.map(({ icon, title, description }) => (
         <View key={title} accessible className="flex-row items-center gap-3">
           <IconTile icon={icon} tone="warning" />

@@ -41,7 +41,7 @@ export function MembershipDetails({ onDone }: { onDone: () => void }): ReactElem
         </Section>
         <Section title="续订与取消">
           <Typography color="secondary">
-            在购买时所用应用商店的“订阅”里，可以更换方案或取消续订。会员到期后，学习记录仍会保留。
+            更换方案或取消续订，请前往应用商店的“订阅”页面。会员到期后，学习记录仍会保留。
           </Typography>
         </Section>
       </ScreenBody>

@@ -32,7 +32,7 @@ export function PurchaseFooter(props: PurchaseFooterProps): ReactElement {
         </FadeInView>
       )}
       <PurchaseButton {...props} />
-      {plansState.status === 'ready' && (
+      {(plansState.status === 'ready' || plansState.status === 'loading') && (
         <Typography variant="caption" color="muted" className="text-center">
           自动续订，可随时在应用商店取消
         </Typography>

@@ -92,12 +92,12 @@ export const PURCHASE_NOTICES = {
     icon: CircleAlert,
     tone: 'danger',
     title: '这笔购买没有通过验证',
-    message: '请点“恢复购买”再试一次。\n仍不通过，可向应用商店申请退款。',
+    message: '请稍后点“恢复购买”重试。\n如仍未通过，可向商店申请退款。',
   },
   claimed: {
     icon: CircleAlert,
     tone: 'danger',
     title: '这笔购买已绑定其他账号',
-    message: '请退出登录，改用购买时的邮箱。',
+    message: '请改用购买时的邮箱登录。',
   },
 } satisfies Record<PurchaseStatus, ComponentProps<typeof Notice> | null>;
