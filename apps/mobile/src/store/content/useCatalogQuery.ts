@@ -9,12 +9,14 @@ import { downloadRequiredBooks, refreshCatalog } from './contentThunks';
  * Keeps the catalog and the downloaded books current, and reports the state of that request. Read
  * the books with `selectCatalog`, which also has them offline.
  */
-export function useCatalogQuery(): UseQueryResult<WordBook[]> {
+export function useCatalogQuery(): Pick<UseQueryResult, 'error' | 'isFetching' | 'refetch'> {
   const dispatch = useAppDispatch();
-  return useQuery({
+  return useQuery<WordBook[]>({
     queryKey: ['books'],
     staleTime: MINUTE_MS,
     refetchOnReconnect: 'always',
+    // By default, a caller that reads no field also renders when the query becomes stale.
+    notifyOnChangeProps: ['error', 'isFetching'],
     async queryFn() {
       const catalog = await dispatch(refreshCatalog());
       dispatch(downloadRequiredBooks());
