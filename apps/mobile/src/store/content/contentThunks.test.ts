@@ -22,8 +22,8 @@ async function createOutdatedDevice(nextVersion = buildBook(buildWords(1200))) {
   return device;
 }
 
-async function receiveFirstOfThreePages() {
-  const device = await createOutdatedDevice();
+async function receiveFirstOfSixPages() {
+  const device = await createOutdatedDevice(buildBook(buildWords(3000)));
   device.services.inMemoryServer.setFaults({ latencyMs: 100 });
   device.store.dispatch(downloadBook('test-book'));
   await jest.advanceTimersByTimeAsync(150);
@@ -40,14 +40,23 @@ test('a download stores every page of the new version', async () => {
   expect(countCachedWords(await readStoredState(services))).toBe(1200);
 });
 
-test('a download reports the share of received pages', async () => {
-  const { store } = await receiveFirstOfThreePages();
+test('a download of more pages than run at once keeps the order of the words', async () => {
+  const words = buildWords(3200);
+  const { store } = await createOutdatedDevice(buildBook(words));
 
-  expect(selectBookDownload(store.getState(), 'test-book')).toMatchObject({ progress: 1 / 3 });
+  await store.dispatch(downloadRequiredBooks());
+
+  expect(selectBookContent(store.getState(), 'test-book')?.words).toEqual(words);
+});
+
+test('a download reports the share of received pages', async () => {
+  const { store } = await receiveFirstOfSixPages();
+
+  expect(selectBookDownload(store.getState(), 'test-book')).toMatchObject({ progress: 1 / 6 });
 });
 
 test('an interrupted download keeps the cached version', async () => {
-  const { services } = await receiveFirstOfThreePages();
+  const { services } = await receiveFirstOfSixPages();
 
   services.network.setOnline(false);
   await jest.advanceTimersByTimeAsync(1000);
@@ -56,9 +65,9 @@ test('an interrupted download keeps the cached version', async () => {
 });
 
 test('pages of two versions are never combined', async () => {
-  const { services } = await receiveFirstOfThreePages();
+  const { services } = await receiveFirstOfSixPages();
 
-  services.inMemoryServer.publishBook(buildBook(buildWords(1300)));
+  services.inMemoryServer.publishBook(buildBook(buildWords(2900)));
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(countCachedWords(await readStoredState(services))).toBe(3);

@@ -13,6 +13,9 @@ import {
 
 const CATALOG_CACHE_KEY = 'catalog';
 
+/** Concurrent pages share the bandwidth, so more of them would time out on a slow connection. */
+const CONCURRENT_PAGE_COUNT = 4;
+
 function getBookCacheKey(bookId: string): string {
   return `books/${bookId}`;
 }
@@ -53,10 +56,15 @@ function fetchAllPages(bookId: string): AppThunk<Promise<[WordPage, ...WordPage[
 
     reportProgress(0);
     const firstPage = await fetchWordPage(api, bookId, 1);
+    const { pageCount } = firstPage;
     const laterPages: WordPage[] = [];
-    for (let page = 2; page <= firstPage.pageCount; page += 1) {
-      reportProgress((page - 1) / firstPage.pageCount);
-      laterPages.push(await fetchWordPage(api, bookId, page));
+    for (let page = 2; page <= pageCount; page += CONCURRENT_PAGE_COUNT) {
+      reportProgress((page - 1) / pageCount);
+      const requests = Array.from(
+        { length: Math.min(CONCURRENT_PAGE_COUNT, pageCount - page + 1) },
+        (_, offset) => fetchWordPage(api, bookId, page + offset),
+      );
+      laterPages.push(...(await Promise.all(requests)));
     }
     return [firstPage, ...laterPages];
   };
