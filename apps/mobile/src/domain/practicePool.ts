@@ -70,8 +70,11 @@ export function sortPracticePool(items: StudyItem[], nowMs: number): StudyItem[]
 export function deferAnsweredWords(words: StudyWord[], answeredWordIds: string[]): StudyWord[] {
   const answerIndexes = new Map(answeredWordIds.map((wordId, index) => [wordId, index]));
   const getAnswerIndex = (word: StudyWord): number => answerIndexes.get(word.id) ?? 0;
-  const answeredWords = words
-    .filter((word) => answerIndexes.has(word.id))
-    .sort((first, second) => getAnswerIndex(first) - getAnswerIndex(second));
-  return words.filter((word) => !answerIndexes.has(word.id)).concat(answeredWords);
+  const answeredWords: StudyWord[] = [];
+  const otherWords: StudyWord[] = [];
+  for (const word of words) {
+    (answerIndexes.has(word.id) ? answeredWords : otherWords).push(word);
+  }
+  answeredWords.sort((first, second) => getAnswerIndex(first) - getAnswerIndex(second));
+  return otherWords.concat(answeredWords);
 }

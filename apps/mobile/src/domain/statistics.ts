@@ -90,10 +90,12 @@ export function forecastDueCounts(
   newCustomWordCount: number,
   today: string,
 ): DailyDueCount[] {
-  const dates = listDates({ startDate: today, endDate: addDays(today, FORECAST_DAY_COUNT - 1) });
-  const dayEnds = dates.map(getDayEndTimestamp);
+  const endDate = addDays(today, FORECAST_DAY_COUNT - 1);
+  const dates = listDates({ startDate: today, endDate });
   const days = dates.map((date) => ({ date, dueCount: date === today ? newCustomWordCount : 0 }));
-  for (const { dueAt } of cards.filter(isScheduled)) {
+  const dayEnds = dates.map(getDayEndTimestamp);
+  const forecastEnd = getDayEndTimestamp(endDate);
+  for (const { dueAt } of cards.filter((card) => card.dueAt <= forecastEnd && isScheduled(card))) {
     const day = days[dayEnds.findIndex((dayEnd) => dueAt <= dayEnd)];
     if (day !== undefined) {
       day.dueCount += 1;

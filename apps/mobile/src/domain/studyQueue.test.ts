@@ -82,6 +82,7 @@ test('countIntroducedWords leaves out custom words', () => {
 describe('listUpcomingWords', () => {
   const skilful = buildWord({ kanji: '上手', kana: 'じょうず' });
   const upperHand = buildWord({ kanji: '上手', kana: 'うわて' });
+  const homophone = buildWord({ kanji: '上図', kana: 'じょうず' });
   const knownWord = buildWord({ bookId: 'other-book', kanji: '上手', kana: 'じょうず' });
   const knownCards = [buildCard(knownWord)];
 
@@ -106,12 +107,12 @@ describe('listUpcomingWords', () => {
 
     const words = listUpcomingWords(
       skippingPlan,
-      [skilful, upperHand],
+      [skilful, upperHand, homophone],
       knownCards,
       indexWords(knownWord),
     );
 
-    expect(words).toEqual([upperHand]);
+    expect(words).toEqual([upperHand, homophone]);
   });
 });
 

@@ -4,7 +4,7 @@ import { convertCustomWord, getSpellingKey, type StudyItem, type StudyWord } fro
 import { compareTimestamps, toTimestamp } from './time';
 
 /** A longer queue is studied in groups of this size. */
-const STUDY_GROUP_SIZE = 50;
+export const STUDY_GROUP_SIZE = 50;
 
 /** The words that the learner can study now. A card whose word is absent is ignored. */
 export type WordsById = ReadonlyMap<string, StudyWord>;
@@ -80,9 +80,13 @@ export function excludeEarlierLessons(words: Word[], startLesson: number | null)
 
 /** Removes the words whose kanji and kana have a learned card in any book. */
 export function excludeKnownWords(words: Word[], cards: Card[], wordsById: WordsById): Word[] {
-  const learnedCards = cards.filter((card) => isLearned(card) && !card.isCustom);
+  // Narrowing by kana first spares most cards the construction of a spelling key.
+  const readings = new Set(words.map((word) => word.kana));
+  const homophones = [...wordsById.values()].filter((word) => readings.has(word.kana));
   const knownKeys = new Set(
-    joinCardsWithWords(learnedCards, wordsById).map(({ word }) => getSpellingKey(word)),
+    joinCardsWithWords(cards, new Map(homophones.map((word) => [word.id, word])))
+      .filter(({ card }) => isLearned(card) && !card.isCustom)
+      .map(({ word }) => getSpellingKey(word)),
   );
   return words.filter((word) => !knownKeys.has(getSpellingKey(word)));
 }

@@ -1,7 +1,5 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import { createSelector } from '../store/createSelector';
-import { listRecords } from '../store/records/collection';
+import { memoizeByShard } from '../store/records/collection';
 import type { RootState } from '../store/rootReducer';
 import { selectSettings } from '../store/settings/settingsSlice';
 import {
@@ -16,8 +14,7 @@ function isDraftAttempt(record: SyncedRecord): boolean {
   return 'submittedAt' in record && record.submittedAt === null;
 }
 
-/** Cached per shard, so that a change rescans one shard instead of every record. */
-const listUnsyncedRecords = weakMapMemoize(<Value extends SyncedRecord>(shard: Value[]) =>
+const listUnsyncedRecords = memoizeByShard(<Value extends SyncedRecord>(shard: Value[]) =>
   shard.filter((record) => record.syncStatus !== 'synced' && !isDraftAttempt(record)),
 );
 
@@ -25,9 +22,7 @@ const listUnsyncedRecords = weakMapMemoize(<Value extends SyncedRecord>(shard: V
 export const selectUnsyncedChanges = createSelector(
   [(state: RootState) => state.records, selectSettings],
   (records, settings): ChangeSet => ({
-    records: buildRecordLists((name) =>
-      listRecords(records[name].map((shard) => listUnsyncedRecords(shard))),
-    ),
+    records: buildRecordLists((name) => listUnsyncedRecords(records[name])),
     settings: settings.syncStatus === 'synced' ? null : settings,
   }),
 );

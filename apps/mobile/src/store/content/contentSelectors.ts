@@ -1,3 +1,4 @@
+import type { Card } from '../../api/generated/types.gen';
 import {
   type BookProgress,
   countProgressByBook,
@@ -7,10 +8,12 @@ import type { WordsById } from '../../domain/studyQueue';
 import { convertCustomWord, type StudyWord } from '../../domain/studyWord';
 import { createSelector } from '../createSelector';
 import { selectIsPremium } from '../premium/premiumSlice';
-import { selectCards, selectCustomWords } from '../records/recordSelectors';
+import { memoizeByShard } from '../records/collection';
+import { selectCardCollection, selectCards, selectCustomWords } from '../records/recordSelectors';
 import type { RootState } from '../rootReducer';
 import { selectActiveBookId } from '../settings/settingsSlice';
 import {
+  type BookContent,
   selectBook,
   selectBookContent,
   selectBookDownload,
@@ -64,15 +67,15 @@ export const selectWordsById = createSelector([selectAvailableWords], (words): W
 });
 
 /** A locked book keeps its progress; a word that was removed from its book does not count. */
-const selectProgressByBook = createSelector(
-  [selectCards, selectAvailableContents, selectWordsById],
-  (cards, contents, wordsById) => {
+const selectCountedCards = createSelector(
+  [selectCardCollection, selectAvailableContents, selectWordsById],
+  memoizeByShard((cards: Card[], contents: BookContent[], wordsById: WordsById) => {
     const availableBookIds = new Set<string | null>(contents.map((content) => content.bookId));
-    return countProgressByBook(
-      cards.filter((card) => wordsById.has(card.wordId) || !availableBookIds.has(card.bookId)),
-    );
-  },
+    return cards.filter((card) => wordsById.has(card.wordId) || !availableBookIds.has(card.bookId));
+  }),
 );
+
+const selectProgressByBook = createSelector([selectCountedCards], countProgressByBook);
 
 export function selectBookProgress(state: RootState, bookId: string): BookProgress {
   return selectProgressByBook(state).get(bookId) ?? EMPTY_BOOK_PROGRESS;

@@ -7,23 +7,18 @@ import {
   sortPracticePool,
 } from '../../domain/practicePool';
 import { isLearned } from '../../domain/scheduler';
-import { joinCardsWithWords } from '../../domain/studyQueue';
 import type { StudyItem, StudyWord } from '../../domain/studyWord';
 import { selectNowMs } from '../clock/clockSlice';
-import { selectAvailableContents, selectWordsById } from '../content/contentSelectors';
+import { selectAvailableContents } from '../content/contentSelectors';
 import { createSelector } from '../createSelector';
-import { selectCards, selectChallengeScores } from '../records/recordSelectors';
+import { selectChallengeScores } from '../records/recordSelectors';
 import type { RootState } from '../rootReducer';
 import { selectActiveBookId } from '../settings/settingsSlice';
 import { selectDueItems, selectLearnedItems, selectWrongItems } from '../study/studySelectors';
 
 const selectActiveBookItems = createSelector(
-  [selectCards, selectWordsById, selectActiveBookId],
-  (cards, wordsById, bookId) =>
-    joinCardsWithWords(
-      cards.filter((card) => !card.isCustom && card.bookId === bookId && isLearned(card)),
-      wordsById,
-    ),
+  [selectLearnedItems, selectActiveBookId],
+  (items, bookId) => items.filter(({ card }) => !card.isCustom && card.bookId === bookId),
 );
 
 export function selectSourceItems(state: RootState, source: PracticeSource): StudyItem[] {
@@ -58,16 +53,16 @@ export const selectModeStatuses = createSelector(
   },
 );
 
-/** The learned words outside `poolWords`, those of the active book first. */
-function selectPaddingWords(state: RootState, poolWords: StudyWord[]): StudyWord[] {
+/** The learned words outside `poolItems`, those of the active book first. */
+function selectPaddingWords(state: RootState, poolItems: StudyItem[]): StudyWord[] {
   const activeBookId = selectActiveBookId(state);
-  const poolWordIds = new Set(poolWords.map((word) => word.id));
+  const poolCards = new Set(poolItems.map(({ card }) => card));
   return selectPracticePool(state, 'learned')
     .concat(
       selectLearnedItems(state).filter(({ card }) => card.isCustom || card.bookId !== activeBookId),
     )
-    .map(({ word }) => word)
-    .filter((word) => !poolWordIds.has(word.id));
+    .filter(({ card }) => !poolCards.has(card))
+    .map(({ word }) => word);
 }
 
 /** `answeredWordIds` lists the answers of the session's earlier rounds, oldest first. */
@@ -76,8 +71,9 @@ export function selectRoundWords(
   source: PracticeSource,
   answeredWordIds: string[],
 ): RoundWords {
-  const poolWords = selectPracticePool(state, source).map(({ word }) => word);
-  const paddingWords = source === 'learned' ? [] : selectPaddingWords(state, poolWords);
+  const poolItems = selectPracticePool(state, source);
+  const poolWords = poolItems.map(({ word }) => word);
+  const paddingWords = source === 'learned' ? [] : selectPaddingWords(state, poolItems);
   const bookIds = new Set(poolWords.map((word) => word.bookId ?? selectActiveBookId(state)));
   return {
     poolWords: deferAnsweredWords(poolWords, answeredWordIds),

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { type CollectionRecord, getRecordId } from '../../domain/records';
 
 /** Part of the stored format, as is `getShardIndex`: changing either needs a migration. */
@@ -33,6 +35,18 @@ export function listRecords<Value>(collection: Collection<Value>): Value[] {
   return new Array<Value>().concat(...collection);
 }
 
+/**
+ * Extends `listResults` from one shard to a collection. Each shard's results are cached, so a
+ * change repeats the work for one shard instead of every record.
+ */
+export function memoizeByShard<Value, Args extends unknown[], Result>(
+  listResults: (shard: Value[], ...args: Args) => Result[],
+): (collection: Collection<Value>, ...args: Args) => Result[] {
+  const listCachedResults = weakMapMemoize(listResults);
+  return (collection, ...args) =>
+    listRecords(collection.map((shard) => listCachedResults(shard, ...args)));
+}
+
 export function upsertRecords<Value extends CollectionRecord>(
   collection: Collection<Value>,
   records: Value[] = [],
@@ -40,14 +54,20 @@ export function upsertRecords<Value extends CollectionRecord>(
   if (records.length === 0) {
     return collection;
   }
-  const shards = collection.slice();
+  // Grouping copies each shard once, however many of its records change.
+  const changesByShard = new Map<number, Map<string, Value>>();
   for (const record of records) {
     const id = getRecordId(record);
     const shardIndex = getShardIndex(id);
-    const shard = (shards[shardIndex] ?? []).filter((other) => getRecordId(other) !== id);
-    shard.push(record);
-    shards[shardIndex] = shard;
+    const changesById = changesByShard.get(shardIndex) ?? new Map<string, Value>();
+    changesByShard.set(shardIndex, changesById.set(id, record));
   }
+  const shards = collection.slice();
+  changesByShard.forEach((changesById, shardIndex) => {
+    shards[shardIndex] = (shards[shardIndex] ?? [])
+      .filter((record) => !changesById.has(getRecordId(record)))
+      .concat([...changesById.values()]);
+  });
   return shards;
 }
 

@@ -2,9 +2,11 @@ import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { listRecords } from './collection';
 
-export const selectCards = createSelector([(state: RootState) => state.records.cards], (cards) =>
-  listRecords(cards),
-);
+export function selectCardCollection(state: RootState): RootState['records']['cards'] {
+  return state.records.cards;
+}
+
+export const selectCards = createSelector([selectCardCollection], (cards) => listRecords(cards));
 
 /** Excludes the deleted words that wait for their deletion to sync. */
 export const selectCustomWords = createSelector(

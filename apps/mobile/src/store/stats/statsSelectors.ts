@@ -1,5 +1,4 @@
 import { getChartPeriod, type PeriodUnit } from '../../domain/period';
-import { isLearned } from '../../domain/scheduler';
 import {
   countCardsByState,
   findFirstRecordDate,
@@ -11,12 +10,8 @@ import { createSelector } from '../createSelector';
 import { selectFocusSessions } from '../records/recordSelectors';
 import type { RootState } from '../rootReducer';
 import { selectActiveBookId } from '../settings/settingsSlice';
-import {
-  selectDueItems,
-  selectLearnedItems,
-  selectLogsByDate,
-  selectRemainingWork,
-} from '../study/studySelectors';
+import { selectLearnedItems, selectLogsByDate, selectRemainingWork } from '../study/studySelectors';
+import { selectCustomWordProgress } from '../words/customWordSelectors';
 
 export function selectHasRecords(state: RootState): boolean {
   return selectLogsByDate(state).size > 0 || selectFocusSessions(state).length > 0;
@@ -42,10 +37,9 @@ const selectLearnedCards = createSelector([selectLearnedItems], (items) =>
   items.map((item) => item.card),
 );
 
-const selectNewCustomWordCount = createSelector(
-  [selectDueItems],
-  (items) => items.filter((item) => !isLearned(item.card)).length,
-);
+function selectNewCustomWordCount(state: RootState): number {
+  return selectCustomWordProgress(state).newCount;
+}
 
 /** A word has no stored card before its first answer, so `new` is counted from the words. */
 export const selectCardCounts = createSelector(

@@ -12,12 +12,18 @@ import {
   listDueItems,
   listUpcomingWords,
   takeNewWords,
+  type WordsById,
 } from '../../domain/studyQueue';
 import { selectNowMs, selectToday } from '../clock/clockSlice';
 import { selectAvailableContents, selectWordsById } from '../content/contentSelectors';
 import { createSelector } from '../createSelector';
-import { findRecord } from '../records/collection';
-import { selectCards, selectCustomWords, selectStudyLogs } from '../records/recordSelectors';
+import { findRecord, memoizeByShard } from '../records/collection';
+import {
+  selectCardCollection,
+  selectCards,
+  selectCustomWords,
+  selectStudyLogs,
+} from '../records/recordSelectors';
 import type { RootState } from '../rootReducer';
 import { selectActiveBookId, selectDailyNewGoal, selectSettings } from '../settings/settingsSlice';
 
@@ -27,8 +33,10 @@ export function selectCard(state: RootState, wordId: string): Card | undefined {
 
 /** Every answered word of the available books and the custom words. */
 export const selectLearnedItems = createSelector(
-  [selectCards, selectWordsById],
-  (cards, wordsById) => joinCardsWithWords(cards.filter(isLearned), wordsById),
+  [selectCardCollection, selectWordsById],
+  memoizeByShard((cards: Card[], wordsById: WordsById) =>
+    joinCardsWithWords(cards.filter(isLearned), wordsById),
+  ),
 );
 
 /** Most errors first. */
