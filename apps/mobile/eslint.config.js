@@ -34,7 +34,7 @@ const importZones = [
   },
   {
     target: ['src', 'index.js'],
-    from: ['dev', 'e2e', 'scripts'],
+    from: ['benchmark', 'dev', 'e2e', 'scripts'],
     message: 'Production code must build without the development directories.',
   },
   {
