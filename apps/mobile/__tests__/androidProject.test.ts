@@ -125,6 +125,12 @@ describe('build', () => {
     expect(readText(`${SOURCES}/MainActivity.kt`)).toContain(`String = "${componentName}"`);
   });
 
+  test('keeps the Activity when the back key leaves the app', () => {
+    expect(readText(`${SOURCES}/MainActivity.kt`)).toMatch(
+      /invokeDefaultOnBackPressed\(\) \{\s+moveTaskToBack\(true\)\s+\}/,
+    );
+  });
+
   test('loads the device development entry from Metro', () => {
     expect(readText(`${SOURCES}/MainApplication.kt`)).toContain(
       'jsMainModulePath = "dev/index.device"',
