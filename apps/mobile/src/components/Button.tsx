@@ -40,7 +40,7 @@ interface ButtonProps extends ButtonAction {
   icon?: IconSource;
   isDisabled?: boolean;
   isLoading?: boolean;
-  /** Positions the button in its parent, such as `flex-1`. */
+  /** Positions the button in its parent. With `flex-*` it also takes the height of its row. */
   className?: string;
 }
 
@@ -63,6 +63,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
+      fillsContainer={className?.startsWith('flex-')}
       containerClassName={className}
       className={`items-center justify-center rounded-button py-1.5 ${SIZE_CLASSES[size]} ${backgroundClass}`}
     >

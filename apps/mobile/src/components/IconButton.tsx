@@ -34,7 +34,7 @@ export function IconButton({
       disabled={isDisabled}
       onPress={() => onPress()}
       containerClassName={`size-11 ${isDisabled ? 'opacity-30' : 'opacity-100'}`}
-      className={`items-center justify-center rounded-full ${backgroundClass}`}
+      className={`size-11 items-center justify-center rounded-full ${backgroundClass}`}
     >
       <Icon source={icon} size={variant === 'plain' ? 24 : 22} color={color} />
     </Touchable>

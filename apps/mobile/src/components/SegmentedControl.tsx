@@ -17,6 +17,7 @@ export function SegmentedControl<Value>({
         return (
           <Touchable
             key={option.label}
+            fillsContainer
             containerClassName="min-h-11 flex-1 py-[3px]"
             className={`justify-center rounded-[9px] px-1 ${isSelected ? 'bg-raised' : 'bg-transparent'}`}
             role="tab"

@@ -19,6 +19,11 @@ export interface TouchableProps extends Omit<
   containerClassName?: string;
   /** Styles the surface that shrinks while pressed. */
   className?: string;
+  /**
+   * Stretches the surface to the container's height. The container's width must not depend on its
+   * content, or Yoga, unlike CSS, expands it to all the available height.
+   */
+  fillsContainer?: boolean;
   children: ReactNode;
 }
 
@@ -26,12 +31,13 @@ export interface TouchableProps extends Omit<
 export function Touchable({
   containerClassName = '',
   className = '',
+  fillsContainer = false,
   children,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const fillStyle = { flexGrow: fillsContainer ? 1 : 0 };
   const pressProgress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
-    flexGrow: 1,
     opacity: 1 - pressProgress.get() * (1 - PRESSED_OPACITY),
     transform: [{ scale: 1 - pressProgress.get() * (1 - MOTION.pressedScale) }],
   }));
@@ -44,8 +50,10 @@ export function Touchable({
       onPressIn={() => pressProgress.set(withTiming(1, { duration: MOTION.pressDurationMs }))}
       onPressOut={() => pressProgress.set(withSpring(0))}
     >
-      <Animated.View style={animatedStyle}>
-        <View className={`grow ${className}`}>{children}</View>
+      <Animated.View style={[fillStyle, animatedStyle]}>
+        <View className={className} style={fillStyle}>
+          {children}
+        </View>
       </Animated.View>
     </Pressable>
   );

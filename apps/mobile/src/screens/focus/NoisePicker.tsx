@@ -106,6 +106,7 @@ function NoiseOption({ noise, isSelected, onPress }: NoiseOptionProps): ReactEle
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
+      fillsContainer
       containerClassName="flex-1"
       className={`min-h-[72px] items-center justify-center gap-1.5 rounded-button border py-2 ${isSelected ? 'border-primary bg-primary-tint' : 'border-border bg-surface'}`}
     >

@@ -66,6 +66,7 @@ function KanaTile({ cell, script, isSelected, onPress }: KanaTileProps): ReactEl
       aria-label={`${cell[script]} ${cell.romaji}`}
       accessibilityLanguage="ja-JP"
       onPress={onPress}
+      fillsContainer
       containerClassName="grow"
       className={`min-h-[50px] flex-row flex-wrap content-center items-center justify-evenly rounded-button border ${colorClasses}`}
     >

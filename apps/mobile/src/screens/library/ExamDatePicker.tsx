@@ -37,7 +37,7 @@ export function ExamDatePicker({ today, value, onChange }: ExamDatePickerProps):
         disabled={isPast}
         onPress={() => chooseDate(date)}
         containerClassName={`h-11 w-full items-center py-0.5 ${isPast ? 'opacity-30' : 'opacity-100'}`}
-        className={`w-10 items-center justify-center rounded-full ${isSelected ? 'bg-primary' : 'bg-transparent'}`}
+        className={`size-10 items-center justify-center rounded-full ${isSelected ? 'bg-primary' : 'bg-transparent'}`}
       >
         <Typography
           isTabular

@@ -74,6 +74,7 @@ export function ChoiceCard({
       accessibilityState={{ selected: status === 'selected' }}
       disabled={isDisabled}
       onPress={onPress}
+      fillsContainer
       containerClassName="flex-1"
       className={`justify-center rounded-card border px-2 py-1 ${classes}`}
     >

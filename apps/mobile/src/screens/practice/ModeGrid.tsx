@@ -61,6 +61,7 @@ export function ModeGrid({ source, onSelect }: ModeGridProps): ReactElement {
         key={mode}
         disabled={!isAvailable}
         onPress={() => onSelect(mode)}
+        fillsContainer
         containerClassName="flex-1"
         className="gap-4 rounded-card border border-border bg-surface py-4 pl-4 pr-2"
       >

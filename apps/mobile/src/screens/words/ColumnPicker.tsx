@@ -71,6 +71,7 @@ function FieldTile({
       <Touchable
         aria-label={`${label}，${formatColumnName(columnIndex)}`}
         onPress={() => setIsVisible(true)}
+        fillsContainer
         containerClassName="grow"
         className="items-center gap-0.5 rounded-button bg-fill px-1 py-2.5"
       >
