@@ -8,6 +8,8 @@ export const JAPANESE_NATIVE_ID = Platform.select({ android: 'japanese-text' });
 
 export const JAPANESE_FONT_STYLE = {
   fontFamily: Platform.select({ ios: 'Hiragino Sans', default: 'JapaneseSans' }),
+  // Android would pad an input to the tallest glyph of Noto Sans CJK, which is almost 3 em.
+  includeFontPadding: false,
 };
 
 /**

@@ -10,7 +10,10 @@ interface CodeInputProps {
   onChange: (code: string) => void;
 }
 
-/** Six boxes under one invisible input, so that paste and autofill enter the whole code. */
+/**
+ * Six boxes under one invisible input, so that paste and autofill enter the whole code. The opacity
+ * hides the caret; `caretHidden` would also remove Android's paste menu.
+ */
 export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
 
@@ -40,7 +43,6 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
-        caretHidden
         selection={{ start: code.length, end: code.length }}
         onChangeText={(text) => onChange(extractLoginCode(text, code))}
         onFocus={() => setIsFocused(true)}
