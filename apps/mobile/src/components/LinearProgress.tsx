@@ -22,6 +22,7 @@ export function LinearProgress({ progress, label }: LinearProgressProps): ReactE
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

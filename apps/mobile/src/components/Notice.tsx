@@ -6,6 +6,7 @@ import { Icon, type IconSource } from './Icon';
 import { type Tone, TONE_STYLES } from './tones';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   icon: IconSource;
@@ -24,6 +25,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { backgroundClass, color } = TONE_STYLES[tone];
+  useAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <View className={`flex-row items-center gap-3 rounded-card px-4 py-3.5 ${backgroundClass}`}>
       <Icon source={icon} color={color} />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
-import { Typography } from './Typography';
+import { LiveText } from './LiveText';
 
 interface PagerAction {
   label: string;
@@ -22,9 +22,9 @@ export function PeriodPager({ title, previous, next }: PeriodPagerProps): ReactE
   return (
     <View className="-mx-2.5 flex-row items-center">
       <IconButton icon={ChevronLeft} {...previous} />
-      <Typography variant="heading" aria-live="polite" className="flex-1 text-center">
+      <LiveText variant="heading" className="flex-1 text-center">
         {title}
-      </Typography>
+      </LiveText>
       <IconButton icon={ChevronRight} {...next} />
     </View>
   );

@@ -11,7 +11,7 @@ import { Typography } from './Typography';
 
 export interface SheetControlProps {
   isVisible: boolean;
-  /** Called for the close button, the backdrop and Android's back button. */
+  /** Called for the close button, the backdrop, Android's back button and VoiceOver's escape. */
   onClose: () => void;
 }
 
@@ -56,7 +56,7 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
         borderTopRightRadius: RADII.sheet,
       }}
     >
-      <View className="shrink" style={variables}>
+      <View className="shrink" style={variables} onAccessibilityEscape={onClose}>
         <View className="flex-row items-center pb-1 pl-4 pr-1.5 pt-3">
           <Typography role="heading" variant="title" className="flex-1">
             {title}

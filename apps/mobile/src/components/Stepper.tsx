@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
-import { Typography } from './Typography';
+import { LiveText } from './LiveText';
 
 interface StepperProps {
   /** Names the value for screen readers: the buttons are 减少<label> and 增加<label>. */
@@ -33,9 +33,9 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, (Math.ceil(value / step) - 1) * step))}
       />
-      <Typography variant="title" isTabular aria-live="polite" className="min-w-12 text-center">
+      <LiveText variant="title" isTabular className="min-w-12 text-center">
         {value}
-      </Typography>
+      </LiveText>
       <IconButton
         icon={Plus}
         label={`增加${label}`}

@@ -6,6 +6,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { Icon } from './Icon';
 import { JAPANESE_FONT_STYLE, JAPANESE_NATIVE_ID } from './JapaneseText';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 /** `value` and `maxLength` interrupt kana and pinyin composition on iOS; reset with `key`. */
 export interface PlainInputProps extends Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
@@ -34,6 +35,7 @@ export function PlainInput({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <View role="alert" className="flex-row gap-1.5">
       <View className="pt-px">
@@ -55,6 +57,7 @@ interface TextFieldProps extends Omit<PlainInputProps, 'className' | 'onFocus' |
 
 export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const multilineClass = inputProps.scrollEnabled === false ? 'min-h-28' : 'max-h-60 min-h-28';
   const idleBorderClass = isFocused ? 'border-primary' : 'border-outline';
   const borderClass = error === undefined ? idleBorderClass : 'border-danger';
 
@@ -73,7 +76,7 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className={`px-3.5 py-3 text-[17px] ${inputProps.multiline ? 'max-h-60 min-h-28' : 'min-h-[52px]'}`}
+          className={`px-3.5 py-3 text-[17px] ${inputProps.multiline ? multilineClass : 'min-h-[52px]'}`}
         />
       </View>
       {error !== undefined && <FieldError message={error} />}

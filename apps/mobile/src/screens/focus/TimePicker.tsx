@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { LiveText } from '../../components/LiveText';
 import { Typography } from '../../components/Typography';
 import { stepTime } from '../../domain/reminder';
 
@@ -66,9 +67,9 @@ function TimeField({ label, digits, onStep }: TimeFieldProps): ReactElement {
     <View className="items-center">
       <IconButton icon={ChevronUp} label={`增加${label}`} onPress={() => onStep(1)} />
       <View className="min-w-24 items-center rounded-card bg-fill py-3">
-        <Typography variant="hero" isTabular aria-live="polite">
+        <LiveText variant="hero" isTabular>
           {digits}
-        </Typography>
+        </LiveText>
       </View>
       <IconButton icon={ChevronDown} label={`减少${label}`} onPress={() => onStep(-1)} />
     </View>

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { Fragment, type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, type ButtonAction } from '../../components/Button';
 import { FadeInView } from '../../components/FadeInView';
@@ -9,6 +9,7 @@ import { JapaneseText } from '../../components/JapaneseText';
 import { Notice } from '../../components/Notice';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Emphasis, Typography } from '../../components/Typography';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { SpellingResult } from '../../domain/spelling';
 import { describeMisspelling } from '../../domain/spellingFeedback';
 import { getSpokenText, type StudyWord } from '../../domain/studyWord';
@@ -33,10 +34,11 @@ export function SpellingFeedback({
   const { isCorrect } = result;
   const verdict = isCorrect ? { title: '拼写正确' } : describeMisspelling(result);
 
+  // The notice announces a mistake itself.
+  useAnnouncement(isCorrect ? verdict.title : undefined);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(verdict.title);
     speakAutomatically(getSpokenText(word));
-  }, [speakAutomatically, verdict.title, word]);
+  }, [speakAutomatically, word]);
 
   return (
     <>

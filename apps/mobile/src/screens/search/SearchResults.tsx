@@ -6,7 +6,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { ScreenBody } from '../../components/Screen';
 import { StatusView } from '../../components/StatusView';
-import { Typography } from '../../components/Typography';
+import { LiveText } from '../../components/LiveText';
 import { VirtualList } from '../../components/VirtualList';
 import { formatCount } from '../../domain/formatting';
 import { searchEntries, type SearchEntry } from '../../domain/search';
@@ -33,9 +33,9 @@ export function SearchResults({ query }: { query: string }): ReactElement {
       keyExtractor={({ words }) => words[0].id}
       renderItem={({ item }) => <ResultRow entry={item} />}
       ListHeaderComponent={
-        <Typography variant="caption" color="muted" aria-live="polite" className="pt-2">
+        <LiveText variant="caption" color="muted" className="pt-2">
           {`找到 ${formatCount(results.length)} 个`}
-        </Typography>
+        </LiveText>
       }
     />
   );

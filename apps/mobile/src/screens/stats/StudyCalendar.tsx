@@ -6,7 +6,7 @@ import { Badge } from '../../components/Badge';
 import { Metric, MetricPanel } from '../../components/Metric';
 import { MonthGrid } from '../../components/MonthGrid';
 import { PeriodPager } from '../../components/PeriodPager';
-import { Typography } from '../../components/Typography';
+import { LiveText } from '../../components/LiveText';
 import { formatMonth, getMonthStart } from '../../domain/calendar';
 import { formatCount } from '../../domain/formatting';
 import { getPeriod } from '../../domain/period';
@@ -82,14 +82,13 @@ export function StudyCalendar({ initialMonthStart }: { initialMonthStart: string
           />
         )}
       />
-      <Typography
-        aria-live="polite"
+      <LiveText
         variant="caption"
         color={selectedDate === null ? 'muted' : 'foreground'}
         className="pt-1.5 text-center"
       >
         {selectedDate === null ? describeMonth() : describeDay(selectedDate)}
-      </Typography>
+      </LiveText>
     </StatsSection>
   );
 }

@@ -45,7 +45,14 @@ export function CustomWordFields({ hasAutoFocus }: { hasAutoFocus: boolean }): R
         hint="多个意思用分号隔开"
         placeholder="例：樱花"
       />
-      <WordInput name="note" hint="选填" placeholder="例句、出处或记忆方法" multiline />
+      {/* iOS scrolls a multiline input above the keyboard only if it does not scroll itself. */}
+      <WordInput
+        name="note"
+        hint="选填"
+        placeholder="例句、出处或记忆方法"
+        multiline
+        scrollEnabled={false}
+      />
     </>
   );
 }
