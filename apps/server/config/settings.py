@@ -158,7 +158,7 @@ EMAIL_HOST_PASSWORD = get_string("SMTP_PASSWORD", "")
 EMAIL_USE_SSL = get_boolean("SMTP_IMPLICIT_TLS", False)
 EMAIL_USE_TLS = get_boolean("SMTP_STARTTLS", not EMAIL_USE_SSL)
 EMAIL_TIMEOUT = 10
-DEFAULT_FROM_EMAIL = get_string("EMAIL_FROM")
+DEFAULT_FROM_EMAIL = f"言叶日语 <{get_string('EMAIL_FROM')}>"
 
 # Background jobs
 

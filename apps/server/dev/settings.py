@@ -13,7 +13,7 @@ LOCAL_DEFAULTS = {
     "SMTP_HOST": "127.0.0.1",
     "SMTP_PORT": "1025",
     "SMTP_STARTTLS": "false",
-    "EMAIL_FROM": "言叶日语 <no-reply@kotoha.test>",
+    "EMAIL_FROM": "no-reply@kotoha.test",
 }
 for name, value in LOCAL_DEFAULTS.items():
     os.environ.setdefault(name, value)
