@@ -25,5 +25,3 @@ def post_worker_init(worker: object) -> None:
     import_module("config.urls")
     # A full garbage collection pauses all requests. This excludes the imported modules from it.
     gc.freeze()
-    # One request allocates more objects than the default threshold.
-    gc.set_threshold(20_000)
