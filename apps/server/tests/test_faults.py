@@ -106,13 +106,17 @@ def test_code_request_returns_503_without_redis(deployment, http_client):
     assert get_error(request_code(http_client, "a@example.com")) == (503, "service_unavailable")
 
 
-def test_socket_is_dropped_without_redis_and_works_after_reconnecting(
-    deployment, server, http_client, access_token
-):
+def test_socket_is_dropped_without_redis(deployment, server, access_token):
     with open_socket(server, access_token) as socket:
         deployment.redis.kill()
+
         with pytest.raises(ConnectionClosed):
             receive_message(socket)
+
+
+def test_live_updates_recover_after_redis_restarts(deployment, server, http_client, access_token):
+    with open_socket(server, access_token):
+        deployment.redis.kill()
     deployment.redis.start()
 
     with open_socket(server, access_token) as socket:

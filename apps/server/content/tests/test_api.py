@@ -5,6 +5,7 @@ from datetime import UTC, datetime
 import pytest
 
 from billing.services import grant_entitlement
+from config.tests.helpers import get_error
 from content.tests.factories import (
     build_csv,
     build_paper,
@@ -114,7 +115,7 @@ def test_words_returns_400_for_invalid_page(api_client, page):
 def test_unknown_resource_returns_404(premium_client, premium_content, path):
     response = premium_client.get(path)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 def test_words_returns_503_when_book_changes_between_queries(api_client, monkeypatch):
@@ -193,22 +194,22 @@ class TestPremiumRoute:
     def test_returns_403_for_anonymous_user(self, api_client, path):
         response = api_client.get(path)
 
-        assert (response.status_code, response.json()["code"]) == (403, "premium_required")
+        assert get_error(response) == (403, "premium_required")
 
     def test_returns_403_for_free_user(self, user_client, path):
         response = user_client.get(path)
 
-        assert (response.status_code, response.json()["code"]) == (403, "premium_required")
+        assert get_error(response) == (403, "premium_required")
 
     def test_returns_403_for_expired_user(self, expired_client, path):
         response = expired_client.get(path)
 
-        assert (response.status_code, response.json()["code"]) == (403, "premium_required")
+        assert get_error(response) == (403, "premium_required")
 
     def test_returns_401_for_invalid_token(self, api_client, path):
         response = api_client.get(path, headers={"Authorization": "Bearer invalid"})
 
-        assert (response.status_code, response.json()["code"]) == (401, "token_not_valid")
+        assert get_error(response) == (401, "token_not_valid")
 
     def test_returns_403_for_matching_etag_after_expiry(self, premium_client, user, path):
         etag = premium_client.get(path)["ETag"]

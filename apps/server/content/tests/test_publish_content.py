@@ -1,12 +1,13 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from unittest.mock import Mock
 
 import pytest
 from django.conf import settings
 from django.core.management import CommandError
-from django.db import DatabaseError, connection
+from django.db import DatabaseError
 
 from config import settings as production_settings
+from config.tests.helpers import run_concurrently
 from content.models import Paper, Word, WordBook
 from content.tests.factories import (
     BOOK_CSV,
@@ -182,15 +183,9 @@ def test_database_failure_rolls_back_every_book(tmp_path, monkeypatch):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_publications_get_distinct_versions():
-    def publish_rows(row_count):
-        book = create_book(build_csv(row_count))
-        connection.close()
-        return book.version
+    books = run_concurrently([partial(create_book, build_csv(count)) for count in (10, 20, 30)])
 
-    with ThreadPoolExecutor() as executor:
-        versions = sorted(executor.map(publish_rows, [10, 20, 30]))
-
-    assert versions == [1, 2, 3]
+    assert sorted(book.version for book in books) == [1, 2, 3]
 
 
 @pytest.mark.parametrize(
