@@ -7,7 +7,7 @@ import { completeSignIn, pressSubmitButton } from './accountSteps';
 import type { DeviceSetup } from './device';
 import { buildPaper } from './paperBuilders';
 import { returnToForeground, waitForDelivery } from './premiumSteps';
-import { launchApp, pressButton, pressControl } from './renderApp';
+import { launchApp, pressAfterDelay, pressButton, pressControl } from './renderApp';
 import { createSignedInDevice, EMAIL } from './syncSteps';
 
 interface MemberSetup extends DeviceSetup {
@@ -65,7 +65,7 @@ export async function confirmSectionEnd(): Promise<void> {
 
 export async function startNextSection(): Promise<void> {
   await confirmSectionEnd();
-  await pressButton('开始下一科目');
+  await pressAfterDelay('开始下一科目');
 }
 
 export async function expireSession(services: FakeServices): Promise<void> {
@@ -74,13 +74,17 @@ export async function expireSession(services: FakeServices): Promise<void> {
   await returnToForeground(services);
 }
 
-/** Starts on a paper's screen, and signs in there as another member. */
-export async function switchAccount(services: FakeServices): Promise<void> {
+/** Starts on a paper's screen, and enters the login code of another member. */
+export async function requestAccountSwitch(services: FakeServices): Promise<void> {
   const otherEmail = 'other@kotoha.test';
   services.inMemoryServer.grantPremium(otherEmail);
   await expireSession(services);
   await pressButton('重新登录');
   await completeSignIn(services, otherEmail);
+}
+
+export async function switchAccount(services: FakeServices): Promise<void> {
+  await requestAccountSwitch(services);
   await pressSubmitButton('清除并登录');
   await waitForDelivery();
 }

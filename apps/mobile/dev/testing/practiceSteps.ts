@@ -6,7 +6,7 @@ import { selectCards } from '../../src/store/records/recordSelectors';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { buildBook, buildCard, NOW_MS } from './builders';
 import { type DeviceSetup, readStoredState } from './device';
-import { advanceTime, pressButton, pressTab, renderApp } from './renderApp';
+import { pressButton, pressTab, renderApp } from './renderApp';
 
 /** An active book whose `words` are due at stage 1, in order. `cardOverrides` apply by index. */
 export function buildPracticeSetup(
@@ -32,12 +32,6 @@ export async function openHubEntry(title: string, setup: DeviceSetup): Promise<F
   const services = await openPracticeHub(setup);
   await pressButton(new RegExp(`^${title}`));
   return services;
-}
-
-/** Waits one second first, which is longer than every guard against double taps. */
-export async function pressAfterDelay(name: string | RegExp): Promise<void> {
-  await advanceTime(1000);
-  await pressButton(name);
 }
 
 /** The headwords of `buildWords` that are on the screen, top to bottom. */

@@ -51,6 +51,12 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+/** Waits one second first, which is longer than every guard against double taps. */
+export async function pressAfterDelay(name: string | RegExp): Promise<void> {
+  await advanceTime(1000);
+  await pressButton(name);
+}
+
 export function pressTab(name: string | RegExp): Promise<void> {
   return pressControl('tab', name);
 }

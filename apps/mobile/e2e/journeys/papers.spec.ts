@@ -42,7 +42,8 @@ test('an opened paper is finished and scored while the server is unreachable', a
     '交卷',
     '确认交卷',
   ]) {
-    await page.getByRole('button', { name }).click();
+    // The pause between sections ignores a tap that follows another at once.
+    await page.getByRole('button', { name }).click({ delay: 300 });
   }
 
   await expect(page.getByRole('group', { name: '文字・词汇 1 / 3' })).toBeVisible();

@@ -6,7 +6,7 @@ import type { Card, Word } from '../../src/api/generated/types.gen';
 import { getChoiceText } from '../../src/domain/practiceQuestions';
 import { createCard, scheduleCard } from '../../src/domain/scheduler';
 import { isSpellable } from '../../src/domain/spelling';
-import { getGloss, getHeadword } from '../../src/domain/studyWord';
+import { getGloss, getHeadword, getPromptText } from '../../src/domain/studyWord';
 import { DAY_MS, toTimestamp } from '../../src/domain/time';
 import { applyVariant } from '../support/captureScreen';
 import { getBookWords, NOW_MS, test } from '../support/screenshotTest';
@@ -65,15 +65,14 @@ function freezeFeedback(page: Page): Promise<void> {
   });
 }
 
-/** Selects by column, because a meaning can have the same text as its word. */
 async function pairCards(page: Page, word: Word, meaning: Word): Promise<void> {
-  await getButton(page, getHeadword(word)).and(page.locator(':first-child')).click();
-  await getButton(page, getChoiceText(meaning)).and(page.locator(':last-child')).click();
+  await getButton(page, getPromptText(word)).click();
+  await getButton(page, getChoiceText(meaning)).click();
 }
 
 async function answerChallenge(page: Page, words: Word[]): Promise<void> {
   for (const word of words) {
-    await page.getByRole('heading', { name: getHeadword(word) }).waitFor();
+    await page.getByRole('heading', { name: getPromptText(word) }).waitFor();
     await pressButton(page, getChoiceText(word));
   }
 }
@@ -130,7 +129,7 @@ test('matching', async ({ page, openApp, captureScreen }) => {
   await getButton(page, getHeadword(hospital)).click();
   await captureScreen('matching-selected');
   await freezeFeedback(page);
-  await getButton(page, getChoiceText(school)).and(page.locator(':last-child')).click();
+  await getButton(page, getChoiceText(school)).click();
   await captureScreen('matching-wrong');
 });
 

@@ -55,6 +55,17 @@ export function splitSenses(word: Pick<Word, 'meaningZh'>): string[] {
     .filter((sense) => sense !== '');
 }
 
+/**
+ * The word as a question about its meaning shows it. Kanji that spell a Chinese sense, as 図書館
+ * spells 图书馆, would reveal the answer, so such a word is asked by its kana.
+ */
+export function getPromptText(word: StudyWord): string {
+  const isCognate = splitSenses(word).some(
+    (sense) => sense === word.kanji || sense === word.searchKey,
+  );
+  return isCognate ? word.kana : getHeadword(word);
+}
+
 /** The kana without the notation that a speech engine would read aloud. */
 export function getSpokenText(word: Spelling): string {
   return word.kana.replace(/[～〜~（）()]/g, '').replace(/[／/＋+]/g, '、');

@@ -1,5 +1,5 @@
 import { normalizeKana } from './kana';
-import { getGloss, getHeadword, splitSenses, type StudyWord } from './studyWord';
+import { getGloss, getHeadword, getPromptText, splitSenses, type StudyWord } from './studyWord';
 
 /** The senses without notation or an adjectival suffix, so that 新的 equals 新. */
 export function listSenseKeys(word: StudyWord): string[] {
@@ -30,10 +30,11 @@ function listForms(text: string): string[] {
     .split('/');
 }
 
-/** Also true for かく and 書く: a headword in kana can be read as either word. */
+/** Also true for かく and 書く: a prompt in kana can be read as either word. */
 function isWrittenLike(word: StudyWord, otherWord: StudyWord): boolean {
   const otherForms = [getHeadword(otherWord), otherWord.kana].flatMap(listForms);
-  return listForms(getHeadword(word)).some((form) => otherForms.includes(form));
+  const forms = [getHeadword(word), getPromptText(word)].flatMap(listForms);
+  return forms.some((form) => otherForms.includes(form));
 }
 
 /** Two words in conflict would give one question or grid two right answers. */

@@ -6,13 +6,14 @@ import { View } from 'react-native';
 import type { User } from '../../api/generated/types.gen';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { RowGroup } from '../../components/Rows';
+import { MenuRow, RowGroup } from '../../components/Rows';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Typography } from '../../components/Typography';
 import { formatCount } from '../../domain/formatting';
 import { selectOwner, selectSignOutReason } from '../../store/account/accountSlice';
 import { useAppStore } from '../../store/hooks';
+import { selectDrafts } from '../../store/papers/paperSelectors';
 import { type ChangeSet, countChanges } from '../../sync/changeSet';
 import { selectUnsyncedChanges } from '../../sync/syncSelectors';
 import { ChangeCountRows } from './ChangeCountRows';
@@ -58,7 +59,10 @@ export function AccountSwitchStep({
             message="云端已没有这些记录，清除后无法恢复"
           />
         ) : (
-          <UnsyncedChanges changes={selectUnsyncedChanges(state)} />
+          <UnsyncedChanges
+            changes={selectUnsyncedChanges(state)}
+            draftCount={selectDrafts(state).length}
+          />
         )}
       </ScreenBody>
       <ScreenFooter>
@@ -86,9 +90,15 @@ function EmailLine({ label, email }: { label: string; email?: string }): ReactEl
   );
 }
 
-function UnsyncedChanges({ changes }: { changes: ChangeSet }): ReactElement {
+interface UnsyncedChangesProps {
+  changes: ChangeSet;
+  /** A paper syncs only after it is submitted. */
+  draftCount: number;
+}
+
+function UnsyncedChanges({ changes, draftCount }: UnsyncedChangesProps): ReactElement {
   const changeCount = countChanges(changes);
-  if (changeCount === 0) {
+  if (changeCount + draftCount === 0) {
     return (
       <Notice
         icon={CloudCheck}
@@ -103,12 +113,15 @@ function UnsyncedChanges({ changes }: { changes: ChangeSet }): ReactElement {
       <Notice
         icon={TriangleAlert}
         tone="danger"
-        title={`${formatCount(changeCount)} 项更改还没有同步`}
-        message="想保留的话，请先登录原账号同步"
+        title={
+          changeCount > 0 ? `${formatCount(changeCount)} 项更改还没有同步` : '还有试卷没有交卷'
+        }
+        message="想保留的话，请先登录原账号"
       />
       <Section title="将永久丢失">
         <RowGroup>
           <ChangeCountRows changes={changes} />
+          {draftCount > 0 && <MenuRow title="没交的试卷" value={`${draftCount} 份`} />}
         </RowGroup>
       </Section>
     </>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, type ButtonAction } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { LiveText } from '../../components/LiveText';
 import { Sheet, type SheetControlProps } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
@@ -84,9 +85,7 @@ export function AnswerSheet({
   );
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={title} footer={footer}>
-      <Typography aria-live="polite" color="secondary">
-        {message}
-      </Typography>
+      <LiveText color="secondary">{message}</LiveText>
       <QuestionGrid {...gridProps} />
     </Sheet>
   );

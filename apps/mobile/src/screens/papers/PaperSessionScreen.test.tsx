@@ -7,7 +7,12 @@ import {
   startNextSection,
   startPaper,
 } from '../../../dev/testing/paperSteps';
-import { advanceTime, pressButton, suspendApp } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressAfterDelay,
+  pressButton,
+  suspendApp,
+} from '../../../dev/testing/renderApp';
 import { EMAIL } from '../../../dev/testing/syncSteps';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
 import { selectPaperAttempts, selectStudyLogs } from '../../store/records/recordSelectors';
@@ -28,9 +33,18 @@ describe('the countdown', () => {
     await confirmSectionEnd();
     await suspendApp(services, 60 * MINUTE_MS);
 
-    await pressButton('开始下一科目');
+    await pressAfterDelay('开始下一科目');
 
     expect(screen.getByLabelText('剩余时间 10:00')).toBeOnTheScreen();
+  });
+
+  test('does not start on the second tap of a double tap that ends a section', async () => {
+    await startPaper();
+    await confirmSectionEnd();
+
+    await pressButton('开始下一科目');
+
+    expect(screen.getByText('休息一下')).toBeOnTheScreen();
   });
 
   test('ends the section at 0', async () => {
@@ -89,7 +103,7 @@ describe('submission', () => {
     await suspendApp(services, MINUTE_MS);
     await confirmSectionEnd();
     await advanceTime(4000);
-    await pressButton('开始下一科目');
+    await pressAfterDelay('开始下一科目');
     await advanceTime(1000);
 
     await confirmSectionEnd();

@@ -90,14 +90,14 @@ export function RunningSection({ paper, draft, endsAt }: RunningSectionProps): R
           label="答题卡"
           variant="secondary"
           onPress={() => setSheetState({ isVisible: true, isConfirming: false })}
-          className="min-w-[23%]"
+          className="min-w-[72px]"
         />
         <Button
           label="上一题"
           variant="secondary"
           isDisabled={questionIndex === 0}
           onPress={() => openQuestion(questionIndex - 1)}
-          className="min-w-[23%]"
+          className="min-w-[72px]"
         />
         <Button {...forwardAction} className="flex-1" />
       </ScreenFooter>

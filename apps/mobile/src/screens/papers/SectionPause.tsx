@@ -13,6 +13,7 @@ import { Typography } from '../../components/Typography';
 import type { PaperDraft } from '../../domain/paperDraft';
 import { useAppDispatch } from '../../store/hooks';
 import { startSection } from '../../store/papers/paperThunks';
+import { useTapGuard } from '../common/useTapGuard';
 import { SectionRows } from './SectionRows';
 
 const HEADERS = {
@@ -28,6 +29,7 @@ interface SectionPauseProps {
 export function SectionPause({ paper, draft }: SectionPauseProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const guardTap = useTapGuard();
   const { icon, tone, title } = HEADERS[draft.hasPreviousSectionExpired ? 'expired' : 'ended'];
   return (
     <>
@@ -47,7 +49,7 @@ export function SectionPause({ paper, draft }: SectionPauseProps): ReactElement 
       <ScreenFooter>
         <Button
           label="开始下一科目"
-          onPress={() => dispatch(startSection(paper))}
+          onPress={() => guardTap(() => dispatch(startSection(paper)))}
           className="flex-1"
         />
       </ScreenFooter>

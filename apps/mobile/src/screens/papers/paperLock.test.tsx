@@ -6,6 +6,7 @@ import {
   chooseOption,
   expireSession,
   openPaperList,
+  requestAccountSwitch,
   startPaper,
   switchAccount,
 } from '../../../dev/testing/paperSteps';
@@ -56,6 +57,14 @@ test('after the tokens expire, signing in again returns to the running paper', a
   await waitForDelivery();
 
   expect(screen.getByRole('radio', { name: 'い' })).toBeChecked();
+});
+
+test('a change of account warns that it erases the draft', async () => {
+  const services = await startPaper();
+
+  await requestAccountSwitch(services);
+
+  expect(screen.getByText('还有试卷没有交卷')).toBeOnTheScreen();
 });
 
 test('the session closes when a change of account erases its draft', async () => {

@@ -12,13 +12,13 @@ import { TONE_STYLES } from '../../components/tones';
 import { Typography } from '../../components/Typography';
 import type { RoundWords } from '../../domain/practicePool';
 import { buildChallengeQuestion, getChoiceText } from '../../domain/practiceQuestions';
-import { getHeadword, getSpokenText, type StudyWord } from '../../domain/studyWord';
+import { getPromptText, getSpokenText, type StudyWord } from '../../domain/studyWord';
 import { useServices } from '../../services/ServicesContext';
 import { SpeechButton } from '../common/SpeechButton';
-import { useSpeech } from '../common/useSpeech';
-import { ChoiceCard, type ChoiceStatus, useChoiceFontSize } from './ChoiceCard';
 import { useIsCompact } from '../common/useIsCompact';
-import { useTapGuard } from './useTapGuard';
+import { useSpeech } from '../common/useSpeech';
+import { useTapGuard } from '../common/useTapGuard';
+import { ChoiceCard, type ChoiceStatus, useChoiceFontSize } from './ChoiceCard';
 import { useTimeout } from './useTimeout';
 
 /** A wrong answer stays longer, to show the right option and to make guessing unprofitable. */
@@ -63,6 +63,9 @@ export function ChallengeCard({
   const [chosenOption, setChosenOption] = useState<StudyWord | null>(null);
   const fontSize = useChoiceFontSize('meaning', options.map(getChoiceText));
   const outcome = getOutcome(word, chosenOption);
+  const promptText = getPromptText(word);
+  // The space keeps the line's height until the answer.
+  const revealedKanji = chosenOption === null ? '\u3000' : word.kanji;
 
   useEffect(() => speakAutomatically(getSpokenText(word)), [speakAutomatically, word]);
   useTimeout(onNext, OUTCOMES[outcome].durationMs);
@@ -83,10 +86,10 @@ export function ChallengeCard({
   return (
     <ScreenBody>
       <View className="grow items-center justify-center">
-        <Headword text={getHeadword(word)} maxFontSize={isCompact ? 44 : undefined} />
+        <Headword text={promptText} maxFontSize={isCompact ? 44 : undefined} />
         {word.kanji !== null && (
           <JapaneseText variant="sentence" color="secondary" className="text-center">
-            {word.kana}
+            {promptText === word.kanji ? word.kana : revealedKanji}
           </JapaneseText>
         )}
         <View className="pt-3">

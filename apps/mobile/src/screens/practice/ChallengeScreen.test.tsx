@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
-import { buildWords } from '../../../dev/testing/builders';
+import { buildWord, buildWords } from '../../../dev/testing/builders';
 import { readStoredState, startFakeTime } from '../../../dev/testing/device';
 import {
   buildPracticeSetup,
   listVisibleHeadwords,
   openHubEntry,
-  pressAfterDelay,
 } from '../../../dev/testing/practiceSteps';
 import {
   advanceTime,
+  pressAfterDelay,
   pressButton,
   pressTab,
   restartApp,
@@ -185,4 +185,28 @@ test('the score survives when the app is killed during the round', async () => {
   await pressTab('练习');
 
   expect(screen.getByText('60 秒 · 最高 2 分')).toBeOnTheScreen();
+});
+
+describe('a word whose kanji spell its meaning', () => {
+  beforeEach(async () => {
+    const fields = {
+      kanji: '図書館',
+      kana: 'としょかん',
+      searchKey: '图书馆',
+      meaningZh: '图书馆',
+    };
+    await openHubEntry('限时挑战', buildPracticeSetup([buildWord(fields), ...buildWords(3)]));
+    await pressButton('开始挑战');
+  });
+
+  test('hides its kanji in the question', () => {
+    expect(screen.getByRole('heading', { name: 'としょかん' })).toBeOnTheScreen();
+    expect(screen.queryByText('図書館')).toBeNull();
+  });
+
+  test('shows its kanji after the answer', async () => {
+    await pressAfterDelay('图书馆');
+
+    expect(screen.getByText('図書館')).toBeOnTheScreen();
+  });
 });

@@ -8,10 +8,14 @@ import {
   listVisibleHeadwords,
   openHubEntry,
   openPracticeHub,
-  pressAfterDelay,
   readStoredCard,
 } from '../../../dev/testing/practiceSteps';
-import { advanceTime, pressButton, pressTab } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressAfterDelay,
+  pressButton,
+  pressTab,
+} from '../../../dev/testing/renderApp';
 import { selectStudyLogs } from '../../store/records/recordSelectors';
 
 const sixWordSetup = buildPracticeSetup(buildWords(6));

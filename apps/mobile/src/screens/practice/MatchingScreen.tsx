@@ -7,7 +7,7 @@ import { SessionTopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import type { PracticeSource } from '../../domain/practicePool';
 import { getChoiceText } from '../../domain/practiceQuestions';
-import { getHeadword, getSpokenText, type StudyWord } from '../../domain/studyWord';
+import { getPromptText, getSpokenText, type StudyWord } from '../../domain/studyWord';
 import { useSpeech } from '../common/useSpeech';
 import { ChoiceCard, type ChoiceKind, useChoiceFontSize } from './ChoiceCard';
 import { PracticeResult } from './PracticeResult';
@@ -35,7 +35,7 @@ function MatchingRound({ session }: { session: PracticeSession }): ReactElement 
   const { rows, matchedCount, getCardStatus, toggleCard } = useMatchingGrid(session);
   const words = rows.map((row) => row.word);
   const fontSizes = {
-    word: useChoiceFontSize('word', words.map(getHeadword)),
+    word: useChoiceFontSize('word', words.map(getPromptText)),
     meaning: useChoiceFontSize('meaning', words.map(getChoiceText)),
   };
 
@@ -51,7 +51,7 @@ function MatchingRound({ session }: { session: PracticeSession }): ReactElement 
     return (
       <ChoiceCard
         kind={kind}
-        text={kind === 'word' ? getHeadword(word) : getChoiceText(word)}
+        text={kind === 'word' ? getPromptText(word) : getChoiceText(word)}
         fontSize={fontSizes[kind]}
         status={status}
         isDisabled={status === 'correct'}

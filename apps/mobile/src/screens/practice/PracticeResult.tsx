@@ -12,10 +12,10 @@ import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
 import { VirtualList } from '../../components/VirtualList';
 import { splitDuration } from '../../domain/formatting';
+import { useTapGuard } from '../common/useTapGuard';
 import { WordLink } from '../common/WordLink';
 import { CorrectedWordsNotice } from './CorrectedWordsNotice';
 import { type PracticeSession, useCanStartRound } from './usePracticeSession';
-import { useTapGuard } from './useTapGuard';
 
 /** A challenge ends while the learner is still tapping where the footer appears. */
 const FOOTER_GUARD_MS = 600;

@@ -15,8 +15,8 @@ import { describeMisspelling } from '../../domain/spellingFeedback';
 import { getSpokenText, type StudyWord } from '../../domain/studyWord';
 import { SpeechButton } from '../common/SpeechButton';
 import { useSpeech } from '../common/useSpeech';
+import { useTapGuard } from '../common/useTapGuard';
 import { SpellingPrompt } from './SpellingPrompt';
-import { useTapGuard } from './useTapGuard';
 
 interface SpellingFeedbackProps {
   word: StudyWord;

@@ -11,9 +11,9 @@ import type { RoundWords } from '../../domain/practicePool';
 import { findTypedSynonym } from '../../domain/practiceQuestions';
 import { checkSpelling, previewKana, type SpellingResult } from '../../domain/spelling';
 import { getHeadword, type StudyWord } from '../../domain/studyWord';
-import { SpellingPrompt } from './SpellingPrompt';
 import { useIsCompact } from '../common/useIsCompact';
-import { useTapGuard } from './useTapGuard';
+import { useTapGuard } from '../common/useTapGuard';
+import { SpellingPrompt } from './SpellingPrompt';
 
 const ROMAJI_PATTERN = /[a-zａ-ｚ]/i;
 

@@ -5,10 +5,9 @@ import { readStoredState, startFakeTime } from '../../../dev/testing/device';
 import {
   buildPracticeSetup,
   openHubEntry,
-  pressAfterDelay,
   readStoredCard,
 } from '../../../dev/testing/practiceSteps';
-import { pressButton, typeText } from '../../../dev/testing/renderApp';
+import { pressAfterDelay, pressButton, typeText } from '../../../dev/testing/renderApp';
 import type { Word } from '../../api/generated/types.gen';
 import { selectStudyLogs } from '../../store/records/recordSelectors';
 

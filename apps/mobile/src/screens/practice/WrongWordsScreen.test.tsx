@@ -6,10 +6,14 @@ import {
   buildPracticeSetup,
   listVisibleHeadwords,
   openHubEntry,
-  pressAfterDelay,
   readStoredCard,
 } from '../../../dev/testing/practiceSteps';
-import { advanceTime, pressButton, typeText } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressAfterDelay,
+  pressButton,
+  typeText,
+} from '../../../dev/testing/renderApp';
 
 // Metro loads this source. Jest would load the CommonJS build, whose callbacks are not worklets.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
