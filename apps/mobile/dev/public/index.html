@@ -24,6 +24,10 @@
       body {
         overflow: hidden;
       }
+      /* Tailwind's browser reset would override placeholderTextColor. */
+      #root ::placeholder {
+        color: var(--placeholderTextColor);
+      }
       #root {
         display: flex;
       }

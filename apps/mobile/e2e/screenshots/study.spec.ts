@@ -46,11 +46,11 @@ test('grammar', async ({ page, openApp, captureScreen }) => {
 
 for (const field of ['kanji', 'kana', 'meaningZh', 'exampleJa'] as const) {
   test(`longest ${field}`, async ({ page, openApp, captureScreen }) => {
-    const { id, bookId } = findLongestWord(field);
+    const word = findLongestWord(field);
     await openApp({
       account: 'premium',
-      settings: { activeBookId: bookId },
-      records: { cards: [buildCard({ wordId: id, bookId })] },
+      settings: { activeBookId: word.bookId },
+      records: { cards: [buildCard(word)] },
     });
     await page.getByRole('button', { name: '开始学习' }).click();
     await page.getByRole('button', { name: '显示答案' }).click();

@@ -26,9 +26,10 @@ export function PlainInput({
       autoCapitalize="none"
       autoCorrect={false}
       cursorColor={colors.primary}
+      placeholderTextColor={colors.muted}
       nativeID={isJapanese ? JAPANESE_NATIVE_ID : undefined}
       {...inputProps}
-      className={`text-foreground outline-none placeholder:text-muted ${className}`}
+      className={`text-foreground outline-none ${className}`}
       style={isJapanese ? JAPANESE_FONT_STYLE : undefined}
     />
   );

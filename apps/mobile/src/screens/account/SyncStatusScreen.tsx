@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { StatusView } from '../../components/StatusView';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatSyncTime } from '../../domain/account';
 import { formatCount } from '../../domain/formatting';
 import { selectUser } from '../../store/account/accountSlice';
@@ -42,11 +43,12 @@ function SyncDetails(): ReactElement {
   const nowMs = useAppSelector(selectNowMs);
   const pendingCount = useAppSelector(selectPendingCount);
   const rejectedChanges = useAppSelector(selectRejectedChanges);
+  useAnnouncement(summary.title);
 
   return (
     <>
       <ScreenBody>
-        <View aria-live="polite" className="-mx-4 -my-3">
+        <View className="-mx-4 -my-3">
           <StatusView {...summary} />
         </View>
         <RowGroup>

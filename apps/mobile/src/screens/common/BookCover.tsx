@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { WordBook } from '../api/generated/types.gen';
-import { CATEGORY_LABELS } from '../domain/bookCategories';
-import { COVER_COLORS } from '../theme/tokens';
-import { fitFontSize } from './fitFontSize';
-import { Typography } from './Typography';
-
-const JLPT_LEVELS = ['N5', 'N4', 'N3', 'N2', 'N1'];
+import type { WordBook } from '../../api/generated/types.gen';
+import { fitFontSize } from '../../components/fitFontSize';
+import { Typography } from '../../components/Typography';
+import { CATEGORY_LABELS } from '../../domain/bookCategories';
+import { selectCatalog } from '../../store/content/contentSlice';
+import { useAppSelector } from '../../store/hooks';
+import { COVER_COLORS } from '../../theme/tokens';
 
 const SIZES = {
   regular: { width: 52, height: 68, spineWidth: 4, padding: 6, seriesSize: 10, levelSize: 17 },
   large: { width: 78, height: 102, spineWidth: 6, padding: 9, seriesSize: 15, levelSize: 26 },
 };
 
-/** JLPT levels take the colours in order; any other book keeps one that its id selects. */
-function getCoverColor(book: WordBook): string | undefined {
-  const levelIndex = JLPT_LEVELS.indexOf(book.level ?? '');
-  const idSum = [...book.id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return COVER_COLORS[levelIndex === -1 ? idSum % COVER_COLORS.length : levelIndex];
+/** The books of a category take the colours in order, so adjacent covers differ. */
+function getCoverColor(book: WordBook, catalog: WordBook[]): string | undefined {
+  const bookIndex = catalog
+    .filter(({ category }) => category === book.category)
+    .findIndex(({ id }) => id === book.id);
+  return COVER_COLORS.at(bookIndex % COVER_COLORS.length);
 }
 
 interface CoverLineProps {
@@ -49,6 +50,7 @@ interface BookCoverProps {
 }
 
 export function BookCover({ book, size = 'regular' }: BookCoverProps): ReactElement {
+  const catalog = useAppSelector(selectCatalog) ?? [];
   const { width, height, spineWidth, padding, seriesSize, levelSize } = SIZES[size];
   const textWidth = width - spineWidth - 2 * padding;
   const series = book.series ?? CATEGORY_LABELS[book.category];
@@ -57,7 +59,7 @@ export function BookCover({ book, size = 'regular' }: BookCoverProps): ReactElem
     <View
       aria-hidden
       className="flex-row overflow-hidden rounded-l rounded-r-input"
-      style={{ width, height, backgroundColor: getCoverColor(book) }}
+      style={{ width, height, backgroundColor: getCoverColor(book, catalog) }}
     >
       <View className="bg-[#0000002e]" style={{ width: spineWidth }} />
       <View className="flex-1 justify-between" style={{ padding }}>

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { WordBook } from '../../api/generated/types.gen';
-import { BookCover } from '../../components/BookCover';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { LinearProgress } from '../../components/LinearProgress';
@@ -21,6 +20,7 @@ import {
   selectRemainingWork,
   selectTodayActivity,
 } from '../../store/study/studySelectors';
+import { BookCover } from './BookCover';
 import { ExamCountdown } from './ExamCountdown';
 
 export function BookProgressCard({ book }: { book: WordBook }): ReactElement {

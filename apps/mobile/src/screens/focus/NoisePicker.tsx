@@ -53,6 +53,14 @@ export function NoisePicker(): ReactElement {
 
   return (
     <Section title="白噪音">
+      {failure === 'player' && (
+        <Notice
+          icon={CircleAlert}
+          tone="danger"
+          title="白噪音没能播放"
+          action={{ label: '重试', onPress: () => dispatch(noiseStarted()) }}
+        />
+      )}
       <View role="radiogroup" aria-label="白噪音" className="flex-row gap-2">
         {zNoise.options.map((noise) => (
           <NoiseOption
@@ -81,14 +89,6 @@ export function NoisePicker(): ReactElement {
           onPress={() => dispatch(isPlaying ? noiseStopped() : noiseStarted())}
         />
       </View>
-      {failure === 'player' && (
-        <Notice
-          icon={CircleAlert}
-          tone="danger"
-          title="白噪音没能播放"
-          action={{ label: '重试', onPress: () => dispatch(noiseStarted()) }}
-        />
-      )}
     </Section>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Leaderboard } from '../../api/generated/types.gen';
 import { Button } from '../../components/Button';
 import { Emphasis, Typography } from '../../components/Typography';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatCount } from '../../domain/formatting';
 import { describeNextRank } from '../../domain/leaderboard';
 
@@ -14,9 +15,10 @@ interface OwnRankBarProps {
 
 export function OwnRankBar({ leaderboard, onChallenge }: OwnRankBarProps): ReactElement {
   const { entries, currentUserEntry: ownEntry } = leaderboard;
+  useAnnouncement(ownEntry === null ? undefined : `我排第 ${ownEntry.rank} 名`);
   return (
     <View className="flex-row items-center gap-3 border-t border-border px-4 py-3">
-      <View accessible aria-live="polite" className="flex-1">
+      <View accessible className="flex-1">
         {ownEntry === null ? (
           <Typography variant="title">你还没有名次</Typography>
         ) : (
@@ -30,7 +32,7 @@ export function OwnRankBar({ leaderboard, onChallenge }: OwnRankBarProps): React
             : `最高 ${ownEntry.score} 分 · ${describeNextRank(ownEntry, entries)}`}
         </Typography>
       </View>
-      <Button label="去挑战" onPress={onChallenge} className="min-w-[28%]" />
+      <Button label="去挑战" onPress={onChallenge} className="min-w-24" />
     </View>
   );
 }

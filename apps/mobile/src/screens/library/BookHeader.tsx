@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { WordBook } from '../../api/generated/types.gen';
-import { BookCover } from '../../components/BookCover';
 import { fitFontSize } from '../../components/fitFontSize';
 import { LinearProgress } from '../../components/LinearProgress';
 import { Typography } from '../../components/Typography';
@@ -10,6 +9,7 @@ import { formatCount } from '../../domain/formatting';
 import { selectBookProgress } from '../../store/content/contentSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { TEXT_STYLES } from '../../theme/tokens';
+import { BookCover } from '../common/BookCover';
 
 /** The gutters, the cover and the gap beside it. */
 const TITLE_INSET = 126;

@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Typography } from '../../components/Typography';
+import { CreditRows } from '../common/CreditRows';
 
 export function BookInfoButton({ book }: { book: WordBook }): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
@@ -15,7 +16,7 @@ export function BookInfoButton({ book }: { book: WordBook }): ReactElement {
       <Sheet title={book.title} isVisible={isVisible} onClose={() => setIsVisible(false)}>
         <Typography variant="paragraph">{book.description}</Typography>
         <Section title="内容来源">
-          <Typography color="secondary">{book.attribution}</Typography>
+          <CreditRows attributions={[book.attribution]} />
         </Section>
       </Sheet>
     </>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { WordBook } from '../../api/generated/types.gen';
 import { Badge, PremiumBadge } from '../../components/Badge';
-import { BookCover } from '../../components/BookCover';
 import { LinearProgress } from '../../components/LinearProgress';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
@@ -13,6 +12,7 @@ import { formatCount } from '../../domain/formatting';
 import { selectBookProgress, selectIsBookLocked } from '../../store/content/contentSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveBookId } from '../../store/settings/settingsSlice';
+import { BookCover } from '../common/BookCover';
 
 export function BookRow({ book }: { book: WordBook }): ReactElement {
   const navigation = useNavigation();

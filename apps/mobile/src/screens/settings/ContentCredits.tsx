@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { toRequestFailure } from '../../api/errors';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { MenuRow, RowGroup } from '../../components/Rows';
 import { FailureView } from '../../components/StatusView';
-import { Typography } from '../../components/Typography';
-import { mergeAttributions } from '../../domain/credits';
 import { selectCatalog } from '../../store/content/contentSlice';
 import { useCatalogQuery } from '../../store/content/useCatalogQuery';
 import { useAppSelector } from '../../store/hooks';
+import { CreditRows } from '../common/CreditRows';
 
 export function ContentCredits(): ReactElement {
   const catalog = useAppSelector(selectCatalog);
@@ -28,22 +26,12 @@ export function ContentCredits(): ReactElement {
     );
   }
 
-  const credits = mergeAttributions(catalog.map((book) => book.attribution));
-  return (
-    <RowGroup>
-      {credits.length === 0 && (
+  if (catalog.length === 0) {
+    return (
+      <RowGroup>
         <MenuRow title="还没有词书" description="词书发布后会在这里注明来源。" />
-      )}
-      {credits.map(({ subject, sources }) => (
-        <View key={subject} className="gap-1.5 border-t border-fill py-3.5">
-          <Typography variant="heading">{subject}</Typography>
-          {sources.map((source) => (
-            <Typography key={source} variant="caption" color="secondary">
-              {source}
-            </Typography>
-          ))}
-        </View>
-      ))}
-    </RowGroup>
-  );
+      </RowGroup>
+    );
+  }
+  return <CreditRows attributions={catalog.map((book) => book.attribution)} />;
 }

@@ -11,6 +11,7 @@ import { Button } from '../../components/Button';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { useSnackbar } from '../../components/Snackbar';
 import { TopBar } from '../../components/TopBar';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { createDraft, getDuplicateKey, type WordContent } from '../../domain/customWord';
 import { getHeadword } from '../../domain/studyWord';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
@@ -48,6 +49,8 @@ export function CustomWordFormScreen({
     form.formState.isDirty,
     '刚才填写的内容还没有保存。',
   );
+  const addedText = addedCount > 0 ? `已添加 ${addedCount} 个` : undefined;
+  useAnnouncement(addedText);
 
   function submitWord(onValid: (content: WordContent) => void): void {
     form.handleSubmit((content) => {
@@ -85,13 +88,11 @@ export function CustomWordFormScreen({
       <TopBar title={editedWord ? '编辑单词' : '添加单词'} onBack={navigation.goBack}>
         {editedWord && <DeleteWordButton word={editedWord} onDelete={deleteWord} />}
         {/* The keyboard stays open between words and would cover a snackbar. */}
-        <View aria-live="polite">
-          {addedCount > 0 && (
-            <View className="pr-2.5">
-              <Badge label={`已添加 ${addedCount} 个`} tone="primary" icon={Check} />
-            </View>
-          )}
-        </View>
+        {addedText !== undefined && (
+          <View className="pr-2.5">
+            <Badge label={addedText} tone="primary" icon={Check} />
+          </View>
+        )}
       </TopBar>
       <ScreenBody key={addedCount}>
         <FormProvider {...form}>

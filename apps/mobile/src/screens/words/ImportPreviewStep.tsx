@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { ScreenFooter } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Emphasis, Typography } from '../../components/Typography';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { VirtualList } from '../../components/VirtualList';
 import type { WordContent } from '../../domain/customWord';
 import { formatCount } from '../../domain/formatting';
@@ -71,8 +72,9 @@ function describeSkippedRows({ duplicateRows, invalidRows }: ImportPreview): str
 
 function PreviewSummary({ preview }: { preview: ImportPreview }): ReactElement {
   const wordCount = preview.newRows.length;
+  useAnnouncement(`可以导入 ${wordCount} 个单词`);
   return (
-    <View aria-live="polite" className="gap-0.5">
+    <View className="gap-0.5">
       {wordCount === 0 ? (
         <Typography variant="display">没有可导入的单词</Typography>
       ) : (
