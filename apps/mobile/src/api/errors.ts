@@ -36,7 +36,7 @@ export function toRequestFailure(error: unknown): RequestFailure {
 }
 
 const FAILURE_MESSAGES: Record<string, string> = {
-  offline: '网络连接不上，请检查网络后重试',
+  offline: '连接失败，请检查网络后重试',
   timeout: '连接超时，请稍后重试',
   invalid_response: '收到的数据无法识别，请重试或更新应用',
   invalid_request: '提交的内容有误，请检查后重试',
