@@ -26,6 +26,19 @@ function collectLearnedWordIds(cards: Card[], bookId: string | null): Set<string
   );
 }
 
+function listNewCustomItems(customWords: CustomWord[], cards: Card[]): StudyItem[] {
+  if (customWords.length === 0) {
+    return [];
+  }
+  const learnedWordIds = collectLearnedWordIds(cards, null);
+  return customWords
+    .filter((customWord) => !learnedWordIds.has(customWord.id))
+    .map((customWord) => {
+      const word = convertCustomWord(customWord);
+      return { word, card: createCard(word, customWord.createdAt) };
+    });
+}
+
 /** Due cards and unanswered custom words, oldest `dueAt` first. */
 export function listDueItems(
   cards: Card[],
@@ -35,15 +48,8 @@ export function listDueItems(
 ): StudyItem[] {
   const now = toTimestamp(nowMs);
   const dueCards = cards.filter((card) => card.dueAt <= now && isScheduled(card));
-  const learnedCustomWordIds = collectLearnedWordIds(cards, null);
-  const newCustomItems = customWords
-    .filter((customWord) => !learnedCustomWordIds.has(customWord.id))
-    .map((customWord) => {
-      const word = convertCustomWord(customWord);
-      return { word, card: createCard(word, customWord.createdAt) };
-    });
   return joinCardsWithWords(dueCards, wordsById)
-    .concat(newCustomItems)
+    .concat(listNewCustomItems(customWords, cards))
     .sort((first, second) => compareTimestamps(first.card.dueAt, second.card.dueAt));
 }
 

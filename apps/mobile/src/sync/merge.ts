@@ -55,7 +55,7 @@ export function mergePullPage({ records, settings, sync }: RootState, page: Sync
     const pulledRecords: RecordOf<Name>[] = page[name];
     return pulledRecords
       .filter((record) => isReplacedByPull(findRecord(records[name], getRecordId(record)), record))
-      .map((record) => ({ ...record, syncStatus: 'synced' as const }));
+      .map((record) => ({ syncStatus: 'synced' as const, ...record }));
   });
   return {
     records: { ...winners, cards: winners.cards.concat(listCardsToResend(records, page)) },

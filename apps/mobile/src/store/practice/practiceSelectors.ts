@@ -75,12 +75,11 @@ export function selectRoundWords(
   const poolWords = poolItems.map(({ word }) => word);
   const paddingWords = source === 'learned' ? [] : selectPaddingWords(state, poolItems);
   const bookIds = new Set(poolWords.map((word) => word.bookId ?? selectActiveBookId(state)));
+  const contents = selectAvailableContents(state).filter((content) => bookIds.has(content.bookId));
   return {
     poolWords: deferAnsweredWords(poolWords, answeredWordIds),
     paddingWords: deferAnsweredWords(paddingWords, answeredWordIds),
-    bookWords: selectAvailableContents(state)
-      .filter((content) => bookIds.has(content.bookId))
-      .flatMap((content) => content.words),
+    bookWords: new Array<StudyWord>().concat(...contents.map((content) => content.words)),
   };
 }
 
