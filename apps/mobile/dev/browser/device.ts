@@ -27,7 +27,7 @@ export const browserNetwork: Network = {
     subscribeToEvents(window, ['online', 'offline'], () => listener(navigator.onLine)),
 };
 
-/** Downloads the file in place of opening a share sheet. */
+/** Downloads the file instead of opening a share sheet. */
 export const browserFileSharing: FileSharing = {
   async shareFile({ fileName, mimeType, content }) {
     const link = document.createElement('a');

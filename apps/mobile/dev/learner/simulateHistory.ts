@@ -20,7 +20,7 @@ import { HOUR_MS, SECOND_MS, toTimestamp } from '../../src/domain/time';
 import { createUuid, pickInteger } from '../fakes/random';
 
 /** The learner skips some earlier days, but none of this many days before today. */
-const UNBROKEN_DAY_COUNT = 11;
+const STREAK_DAY_COUNT = 11;
 const STUDY_HOURS = [8, 21];
 const FOCUS_HOUR = 10;
 const PRACTICE_HOUR = 13;
@@ -55,7 +55,7 @@ function pickGrade(kind: StudyKind, getRandom: () => number): Grade {
 
 function listActiveDayStartsMs({ dayCount, nowMs, getRandom }: HistoryOptions): number[] {
   return Array.from({ length: dayCount }, (_, index) => dayCount - 1 - index)
-    .filter((daysAgo) => daysAgo <= UNBROKEN_DAY_COUNT || getRandom() > 0.12)
+    .filter((daysAgo) => daysAgo <= STREAK_DAY_COUNT || getRandom() > 0.12)
     .map((daysAgo) => moment(nowMs).subtract(daysAgo, 'days').startOf('day').valueOf());
 }
 

@@ -79,7 +79,7 @@ test('a refresh returns a working access token', async ({ api, account }) => {
   expect((await api.get('/entitlement', { headers })).status).toBe(200);
 });
 
-test('an access token is refused as a refresh token', async ({ api, account }) => {
+test('an access token is rejected as a refresh token', async ({ api, account }) => {
   const response = await api.post('/auth/refresh', { refreshToken: account.accessToken });
 
   expect(response).toMatchObject(buildErrorResponse(401, 'token_not_valid'));

@@ -28,13 +28,15 @@ function buildRecords(nickname: string, score: number): SyncPush {
   };
 }
 
-/** The rivals score 68, 67, 66 and so on. */
-function buildRanking(rivalCount: number, ownScore?: number): [string, SyncPush][] {
-  const rivals = Array.from({ length: rivalCount }, (_, index): [string, SyncPush] => [
-    `rival-${index}@kotoha.test`,
+/** The other users score 68, 67, 66 and so on. */
+function buildRanking(otherUserCount: number, ownScore?: number): [string, SyncPush][] {
+  const otherUsers = Array.from({ length: otherUserCount }, (_, index): [string, SyncPush] => [
+    `user-${index}@kotoha.test`,
     buildRecords(NICKNAMES[index] ?? '', 68 - index),
   ]);
-  return ownScore === undefined ? rivals : [...rivals, [OWN_EMAIL, buildRecords('小叶', ownScore)]];
+  return ownScore === undefined
+    ? otherUsers
+    : [...otherUsers, [OWN_EMAIL, buildRecords('小叶', ownScore)]];
 }
 
 function pushRanking({ server }: ScreenshotDevice, ranking: [string, SyncPush][]): void {

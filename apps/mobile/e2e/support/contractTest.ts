@@ -39,7 +39,7 @@ interface Fixtures {
   account: SignedInClient;
   signIn(email?: string): Promise<SignedInClient>;
   signInAsTestAccount(account: TestAccount): Promise<SignedInClient>;
-  /** Resolves when the server has accepted or refused the `authenticate` message. */
+  /** Resolves when the server has accepted or rejected the `authenticate` message. */
   connectSocket(accessToken: string, clientId?: string): Promise<RecordedSocket>;
 }
 

@@ -6,7 +6,7 @@ import { expect } from '@playwright/test';
 
 export const MAIL_DIRECTORY = path.join(__dirname, '../../../server/var/e2e-mail');
 
-/** A new address has no account and is clear of the per-email rate limits. */
+/** A new address has no account and has not used its per-email rate limits. */
 export function createEmailAddress(): string {
   return `learner-${randomUUID().slice(0, 8)}@kotoha.test`;
 }

@@ -19,6 +19,7 @@ const VARIANT_STYLES: Record<ButtonVariant, ToneStyle> = {
 };
 
 const SIZE_CLASSES = { regular: 'min-h-[54px] px-2', compact: 'min-h-11 px-4' };
+const FLEX_CLASSES = { 1: 'flex-1', 2: 'flex-[2]', 3: 'flex-[3]' };
 
 function getButtonStyle(variant: ButtonVariant, isDisabled: boolean): ToneStyle {
   if (!isDisabled) {
@@ -40,7 +41,9 @@ interface ButtonProps extends ButtonAction {
   icon?: IconSource;
   isDisabled?: boolean;
   isLoading?: boolean;
-  /** Positions the button in its parent. With `flex-*` it also takes the height of its row. */
+  /** Its share of a row's width. It also takes the height of the row. */
+  flex?: keyof typeof FLEX_CLASSES;
+  /** The margin or the minimum width. */
   className?: string;
 }
 
@@ -53,7 +56,8 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
-  className,
+  flex,
+  className = '',
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { backgroundClass, color } = getButtonStyle(variant, isDisabled);
@@ -63,8 +67,8 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      fillsContainer={className?.startsWith('flex-')}
-      containerClassName={className}
+      fillsContainer={flex !== undefined}
+      containerClassName={`${flex === undefined ? '' : FLEX_CLASSES[flex]} ${className}`}
       className={`items-center justify-center rounded-button py-1.5 ${SIZE_CLASSES[size]} ${backgroundClass}`}
     >
       <View className="max-w-full flex-row items-center gap-2">

@@ -28,19 +28,14 @@ export function DecisionSheet({
 }: DecisionSheetProps): ReactElement {
   const footer = (
     <>
-      <Button
-        label={cancelLabel}
-        variant="secondary"
-        onPress={sheetProps.onClose}
-        className="flex-1"
-      />
+      <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} flex={1} />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
         // The buttons stay on screen while the sheet slides out.
         onPress={() => sheetProps.isVisible && onConfirm()}
-        className="flex-1"
+        flex={1}
       />
     </>
   );

@@ -4,8 +4,10 @@ import { useWindowDimensions } from 'react-native';
 import { GUTTER, TEXT_STYLES } from '../theme/tokens';
 import { fitFontSize } from './fitFontSize';
 import { JapaneseText } from './JapaneseText';
+import { useIsCompact } from './useIsCompact';
 
 const { headword, display } = TEXT_STYLES;
+const COMPACT_FONT_SIZE = 44;
 
 interface HeadwordProps {
   text: string;
@@ -13,11 +15,12 @@ interface HeadwordProps {
 }
 
 /** The large centred word. A long one shrinks to fit the screen, and only then wraps. */
-export function Headword({ text, maxFontSize = headword.fontSize }: HeadwordProps): ReactElement {
+export function Headword({ text, maxFontSize }: HeadwordProps): ReactElement {
   const { width } = useWindowDimensions();
+  const defaultFontSize = useIsCompact() ? COMPACT_FONT_SIZE : headword.fontSize;
   const fontSize = fitFontSize(text, width - 3 * GUTTER, {
     min: display.fontSize,
-    max: maxFontSize,
+    max: maxFontSize ?? defaultFontSize,
   });
   const lineHeight = Math.round((fontSize * headword.lineHeight) / headword.fontSize);
   return (

@@ -9,7 +9,7 @@ interface MetricProps {
   unit?: string;
 }
 
-/** One figure in a row of figures. Screen readers get it as one phrase, label first. */
+/** Screen readers get the label, the value and the unit as one phrase. */
 export function Metric({ label, value, unit = '' }: MetricProps): ReactElement {
   return (
     <View

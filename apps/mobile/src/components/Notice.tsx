@@ -16,7 +16,7 @@ interface NoticeProps {
   action?: ButtonAction;
 }
 
-/** A strip inside a screen's content: a result, or a condition with its remedy. */
+/** A strip inside a screen's content: a result, or a condition with the action that resolves it. */
 export function Notice({
   icon,
   title,

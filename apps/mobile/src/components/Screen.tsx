@@ -34,7 +34,7 @@ export function ScreenBody({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
-/** The row of actions under a screen's content. Give each button a `flex-*` class. */
+/** The row of actions under a screen's content. Give each button a `flex`. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   return <View className="flex-row gap-2 px-4 py-3">{children}</View>;
 }

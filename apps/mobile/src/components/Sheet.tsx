@@ -41,7 +41,7 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
       // The library does not reposition an open sheet when a foldable phone changes size.
       key={width}
       ref={sheetRef}
-      // Refusing the request leaves `isVisible` as the only thing that closes the sheet.
+      // Rejecting the request leaves `isVisible` as the only thing that closes the sheet.
       onRequestClose={() => {
         onClose();
         return false;

@@ -27,7 +27,6 @@ export interface TouchableProps extends Omit<
   children: ReactNode;
 }
 
-/** The one press behaviour of the app. */
 export function Touchable({
   containerClassName = '',
   className = '',

@@ -6,10 +6,10 @@ import { Divider } from './Divider';
 
 const CONTENT_STYLE = { paddingHorizontal: GUTTER, paddingBottom: GUTTER };
 
-/** Position keeping is meant for chats; here it would hide a row that is added at the top. */
-const POSITION_KEEPING = { disabled: true };
+/** Scroll anchoring would hide a row that is inserted at index 0. */
+const SCROLL_ANCHORING = { disabled: true };
 
-/** A list of any length, with the gutter and row dividers. It takes the place of `ScreenBody`. */
+/** A list of any length, with the gutter and row dividers. It replaces `ScreenBody`. */
 export function VirtualList<Item>(listProps: FlashListProps<Item>): ReactElement {
   return (
     <FlashList
@@ -17,7 +17,7 @@ export function VirtualList<Item>(listProps: FlashListProps<Item>): ReactElement
       ItemSeparatorComponent={Divider}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={POSITION_KEEPING}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       {...listProps}
     />
   );

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getGloss, getHeadword, type StudyWord } from '../domain/studyWord';
-import { JapaneseText } from './JapaneseText';
+import { getGloss, type StudyWord } from '../domain/studyWord';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
+import { WordTitle } from './WordTitle';
 
 interface WordRowProps extends Pick<
   TouchableProps,
@@ -17,20 +17,10 @@ interface WordRowProps extends Pick<
 }
 
 export function WordRow({ word, accessory, ...touchableProps }: WordRowProps): ReactElement {
-  const headword = getHeadword(word);
   return (
     <Touchable {...touchableProps} className="min-h-16 flex-row items-center gap-3 py-2">
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <JapaneseText variant="title" className="max-w-full">
-            {headword}
-          </JapaneseText>
-          {headword !== word.kana && (
-            <JapaneseText variant="caption" color="muted" className="max-w-full">
-              {word.kana}
-            </JapaneseText>
-          )}
-        </View>
+        <WordTitle word={word} />
         <Typography color="secondary" numberOfLines={1}>
           {getGloss(word)}
         </Typography>

@@ -10,7 +10,7 @@ import { selectOwner, selectSignOutReason, selectUser } from '../../store/accoun
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { selectPendingCount } from '../../sync/syncSelectors';
-import { SIGN_OUT_REASON_LABELS } from './SignedOutView';
+import { SIGN_OUT_REASON_LABELS } from '../common/SignedOutView';
 import { SyncRow } from './SyncRow';
 
 export function AccountRows(): ReactElement {

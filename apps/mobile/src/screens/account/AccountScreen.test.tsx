@@ -97,7 +97,7 @@ test.each([
   expect(services.inMemoryServer.getRecords(EMAIL).settings?.nickname).toBe(expectedNickname);
 });
 
-test('a nickname of 21 characters is refused', async () => {
+test('a nickname of 21 characters is rejected', async () => {
   await openAccountSheet('昵称');
 
   await typeText('昵称', '叶'.repeat(21));

@@ -17,7 +17,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { NicknameSheet } from './NicknameSheet';
-import { SignedOutView } from './SignedOutView';
+import { SignedOutView } from '../common/SignedOutView';
 import { SignOutSheet } from './SignOutSheet';
 import { SyncRow } from './SyncRow';
 

@@ -66,13 +66,13 @@ export function AccountSwitchStep({
         )}
       </ScreenBody>
       <ScreenFooter>
-        <Button label="取消" variant="secondary" onPress={onCancel} className="flex-1" />
+        <Button label="取消" variant="secondary" onPress={onCancel} flex={1} />
         <Button
           label="清除并登录"
           variant="danger"
           isLoading={isLoading}
           onPress={onConfirm}
-          className="flex-1"
+          flex={1}
         />
       </ScreenFooter>
     </>

@@ -100,7 +100,7 @@ export function CodeStep({
           isDisabled={code.length < LOGIN_CODE_LENGTH}
           isLoading={isBusy}
           onPress={() => enterCode(code)}
-          className="flex-1"
+          flex={1}
         />
       </ScreenFooter>
     </>

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { toRequestFailure } from '../../api/errors';
 import { zLoginCodeRequest } from '../../api/generated/zod.gen';
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
+import { FeatureRow } from '../../components/FeatureRow';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { Typography } from '../../components/Typography';
@@ -79,26 +79,13 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElemen
           />
         )}
         <View className="gap-4 pt-3">
-          {SYNC_FEATURES.map(({ icon, title, description }) => (
-            <View key={title} className="flex-row items-center gap-3">
-              <IconTile icon={icon} tone="primary" />
-              <View className="flex-1">
-                <Typography variant="heading">{title}</Typography>
-                <Typography variant="caption" color="muted">
-                  {description}
-                </Typography>
-              </View>
-            </View>
+          {SYNC_FEATURES.map((feature) => (
+            <FeatureRow key={feature.title} {...feature} tone="primary" />
           ))}
         </View>
       </ScreenBody>
       <ScreenFooter>
-        <Button
-          label="获取验证码"
-          isLoading={request.isPending}
-          onPress={submitEmail}
-          className="flex-1"
-        />
+        <Button label="获取验证码" isLoading={request.isPending} onPress={submitEmail} flex={1} />
       </ScreenFooter>
     </>
   );

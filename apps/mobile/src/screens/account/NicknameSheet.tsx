@@ -39,7 +39,7 @@ export function NicknameSheet({ isVisible, onClose }: SheetControlProps): ReactE
       title="修改昵称"
       isVisible={isVisible}
       onClose={closeSheet}
-      footer={<Button label="保存" onPress={saveNickname} className="flex-1" />}
+      footer={<Button label="保存" onPress={saveNickname} flex={1} />}
     >
       <NicknameField
         text={draft ?? savedNickname}

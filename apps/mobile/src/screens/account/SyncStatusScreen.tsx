@@ -22,7 +22,7 @@ import { selectPendingCount, selectRejectedChanges } from '../../sync/syncSelect
 import { requestManualSync } from '../../sync/syncThunks';
 import { RejectedRecordRows } from './RejectedRecordRows';
 import { selectSyncSummary } from './selectSyncSummary';
-import { SignedOutView } from './SignedOutView';
+import { SignedOutView } from '../common/SignedOutView';
 
 export function SyncStatusScreen(): ReactElement {
   const navigation = useNavigation();
@@ -72,7 +72,7 @@ function SyncDetails(): ReactElement {
           label={isSyncing || failureCode === null ? '立即同步' : '重试'}
           isLoading={isSyncing}
           onPress={() => dispatch(requestManualSync())}
-          className="flex-1"
+          flex={1}
         />
       </ScreenFooter>
     </>

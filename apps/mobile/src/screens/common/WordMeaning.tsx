@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { JapaneseText } from '../../components/JapaneseText';
-import { Emphasis, Typography } from '../../components/Typography';
-import { splitExampleSentence } from '../../domain/exampleSentence';
+import { Typography } from '../../components/Typography';
 import { getExplanation, getGloss, type StudyWord } from '../../domain/studyWord';
+import { ExampleSentence } from './ExampleSentence';
 import { SpeechButton } from './SpeechButton';
 
 /** A longer gloss is a sentence, and is set as one. */
 const MAX_SHORT_GLOSS_LENGTH = 28;
 
-/** The part of speech, the meaning, a grammar explanation, the example and the learner's note. */
 export function WordMeaning({ word }: { word: StudyWord }): ReactElement {
   const gloss = getGloss(word);
   const explanation = getExplanation(word);
@@ -45,16 +43,10 @@ function Paragraph({ title, text }: { title: string; text: string }): ReactEleme
 }
 
 function Example({ word, sentence }: { word: StudyWord; sentence: string }): ReactElement {
-  const { before, match, after } = splitExampleSentence(sentence, word);
   return (
     <View className="flex-row items-center gap-1 rounded-card bg-fill py-4 pl-4 pr-1">
       <View className="flex-1 gap-1">
-        <JapaneseText variant="sentence">
-          {before}
-          <Emphasis>{match}</Emphasis>
-          {after}
-        </JapaneseText>
-        {word.exampleZh !== null && <Typography color="secondary">{word.exampleZh}</Typography>}
+        <ExampleSentence word={word} sentence={sentence} />
       </View>
       <SpeechButton text={sentence} label="朗读例句" variant="subtle" />
     </View>

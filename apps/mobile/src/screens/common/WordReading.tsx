@@ -18,7 +18,6 @@ interface WordReadingProps {
   isCompact?: boolean;
 }
 
-/** The kana, the romaji, the pitch accent and the speech button. */
 export function WordReading({ word, hasPitchDiagram, isCompact }: WordReadingProps): ReactElement {
   const { kana, pitchAccent } = word;
   const romaji = convertToRomaji(kana);

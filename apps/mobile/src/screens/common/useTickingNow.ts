@@ -8,12 +8,12 @@ const TICK_INTERVAL_MS = 250;
 /** The current time. While `isRunning` on a focused screen, it renders the caller on each tick. */
 export function useTickingNow(isRunning = true): number {
   const { clock } = useServices();
-  const [, countTick] = useReducer((tickCount: number) => tickCount + 1, 0);
+  const [, forceRender] = useReducer((tickCount: number) => tickCount + 1, 0);
 
   useFocusEffect(
     useCallback(() => {
       if (isRunning) {
-        const timer = setInterval(countTick, TICK_INTERVAL_MS);
+        const timer = setInterval(forceRender, TICK_INTERVAL_MS);
         return () => clearInterval(timer);
       }
     }, [isRunning]),

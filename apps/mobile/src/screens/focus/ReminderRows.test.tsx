@@ -85,7 +85,7 @@ test('a synced change of the time replaces the notification', async () => {
   ]);
 });
 
-test('refusing the permission prompt shows that notifications are off', async () => {
+test('denying the permission prompt shows that notifications are off', async () => {
   const services = await openSettings(null);
   services.notifications.promptResponse = 'denied';
   await pressButton(/每日提醒/);

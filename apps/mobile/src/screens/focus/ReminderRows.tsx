@@ -39,17 +39,8 @@ export function ReminderRows(): ReactElement {
 
   const footer = (
     <>
-      <Button
-        label="不提醒"
-        variant="secondary"
-        onPress={() => saveReminder(null)}
-        className="flex-1"
-      />
-      <Button
-        label={`每天 ${draftTime} 提醒`}
-        onPress={() => saveReminder(draftTime)}
-        className="flex-[2]"
-      />
+      <Button label="不提醒" variant="secondary" onPress={() => saveReminder(null)} flex={1} />
+      <Button label={`每天 ${draftTime} 提醒`} onPress={() => saveReminder(draftTime)} flex={2} />
     </>
   );
 

@@ -48,7 +48,7 @@ export function TimePicker({ time, onChange }: TimePickerProps): ReactElement {
             caption={presetTime}
             variant={presetTime === time ? 'tinted' : 'secondary'}
             onPress={() => onChange(presetTime)}
-            className="flex-1"
+            flex={1}
           />
         ))}
       </View>

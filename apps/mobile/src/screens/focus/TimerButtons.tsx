@@ -61,12 +61,12 @@ export function TimerButtons({ timer, onStart }: TimerButtonsProps): ReactElemen
   return (
     <View className="flex-row gap-2">
       {timer.phase !== 'idle' && (
-        <Button label="结束" variant="secondary" onPress={requestStop} className="flex-1" />
+        <Button label="结束" variant="secondary" onPress={requestStop} flex={1} />
       )}
       <Button
         {...getPrimaryAction()}
         variant={timer.phase === 'break' ? 'tinted' : 'primary'}
-        className="flex-[2]"
+        flex={2}
       />
       <DecisionSheet
         isVisible={timerToStop === timer}

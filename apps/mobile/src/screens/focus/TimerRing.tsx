@@ -69,7 +69,7 @@ export function TimerRing({ timer }: { timer: PomodoroTimer }): ReactElement {
   const durationMs = hasStarted ? getDurationMs(timer) : settings.focusMin * MINUTE_MS;
   const remainingMs = hasStarted ? calculateRemainingMs(timer, nowMs) : durationMs;
   const countdown = formatCountdown(remainingMs);
-  // Whole seconds let the ring's animation rest between updates.
+  // Rounding to whole seconds restarts the ring's animation once a second, not on each tick.
   const progress = (Math.ceil(remainingMs / SECOND_MS) * SECOND_MS) / durationMs;
 
   return (

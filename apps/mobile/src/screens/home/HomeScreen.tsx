@@ -16,7 +16,7 @@ import { selectDailyTask } from '../../store/study/dailyTask';
 import { selectStreak } from '../../store/study/studySelectors';
 import { SearchButton } from '../common/SearchButton';
 import { CustomWordsRow, KanaChartRow, PapersRow, WrongWordsRow } from '../common/ShortcutRows';
-import { useDraftResume } from '../papers/useDraftResume';
+import { useDraftResume } from './useDraftResume';
 import { ActiveBookPanel } from '../common/ActiveBookPanel';
 import { DailyTaskAction } from './DailyTaskAction';
 import { DailyTaskHeadline } from './DailyTaskHeadline';

@@ -59,7 +59,7 @@ describe('the ranking', () => {
     ]);
   });
 
-  test('marks a vacant rank of the podium', async () => {
+  test('marks an empty rank of the podium', async () => {
     await openWithScores({ 春: 40, 夏: 30 });
 
     expect(screen.getByLabelText('第 3 名，虚位以待')).toBeOnTheScreen();
@@ -89,9 +89,9 @@ describe("the learner's own rank", () => {
   });
 
   test('is shown outside the top 50', async () => {
-    const rivalScores = Array.from({ length: 52 }, (_, index) => [`对手${index}`, 100 - index]);
+    const otherScores = Array.from({ length: 52 }, (_, index) => [`对手${index}`, 100 - index]);
 
-    await openWithScores({ ...Object.fromEntries(rivalScores), 小叶: 12 });
+    await openWithScores({ ...Object.fromEntries(otherScores), 小叶: 12 });
 
     expect(screen.getByText('我排第 53 名')).toBeOnTheScreen();
     expect(screen.getByText('最高 12 分 · 再多 40 分就能上榜')).toBeOnTheScreen();
@@ -99,7 +99,7 @@ describe("the learner's own rank", () => {
 });
 
 describe('live updates', () => {
-  test("show a rival's new score", async () => {
+  test("show another user's new score", async () => {
     const services = await openWithScores({ 小叶: 12 });
 
     pushScore(services, '春', 40);
@@ -219,7 +219,7 @@ describe('states', () => {
     expect(screen.getByText('排行榜需要会员')).toBeOnTheScreen();
   });
 
-  test('locks when the server refuses a membership that the device considers active', async () => {
+  test('locks when the server rejects a membership that the device considers active', async () => {
     const { clock } = await launchWithMembership('2027-01-08T01:01:00.000Z');
     // The store's clock keeps the earlier time until its next tick.
     clock.setOffsetMs(60_000);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Lock from 'lucide-react-native/icons/lock';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
@@ -19,6 +18,7 @@ import { TopBar } from '../../components/TopBar';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/premium/premiumSlice';
+import { LockedView } from '../common/LockedView';
 import { OwnRankBar } from './OwnRankBar';
 import { PodiumSkeleton } from './Podium';
 import { RankingList } from './RankingList';
@@ -58,13 +58,7 @@ export function LeaderboardScreen(): ReactElement {
           <Ranking period={period} />
         </>
       ) : (
-        <StatusView
-          icon={Lock}
-          tone="warning"
-          title="排行榜需要会员"
-          message="成绩都会保留，开通后即可查看名次。"
-          action={{ label: '开通会员', onPress: () => navigation.navigate('Paywall', {}) }}
-        />
+        <LockedView title="排行榜需要会员" message="成绩都会保留，开通后即可查看名次。" />
       )}
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import BookX from 'lucide-react-native/icons/book-x';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
 import { downloadBook } from '../../store/content/contentThunks';
 import { useAppDispatch } from '../../store/hooks';
+import { LockedView } from '../common/LockedView';
 import { SearchButton } from '../common/SearchButton';
 import { type BookState, useBookState } from '../common/useBookState';
 import { BookHeader } from './BookHeader';
@@ -55,13 +55,7 @@ function BookContent({ state }: { state: BookState }): ReactElement {
         />
       )}
       {state.status === 'locked' && (
-        <StatusView
-          icon={Lock}
-          tone="warning"
-          title="这是会员词书"
-          message="开通会员后就能学习，已有的记录都会保留。"
-          action={{ label: '开通会员', onPress: () => navigation.navigate('Paywall', {}) }}
-        />
+        <LockedView title="这是会员词书" message="开通会员后就能学习，已有的记录都会保留。" />
       )}
     </ScreenBody>
   );

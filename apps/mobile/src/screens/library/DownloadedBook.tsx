@@ -92,10 +92,10 @@ export function DownloadedBook({ book, words }: DownloadedBookProps): ReactEleme
             label={hasQueue ? '开始学习' : '今天的任务已完成'}
             isDisabled={!hasQueue}
             onPress={() => navigation.navigate('Study')}
-            className="flex-1"
+            flex={1}
           />
         ) : (
-          <Button label="设为当前词书" onPress={activateBook} className="flex-1" />
+          <Button label="设为当前词书" onPress={activateBook} flex={1} />
         )}
       </ScreenFooter>
     </>

@@ -60,7 +60,7 @@ export function ExamDatePicker({ today, value, onChange }: ExamDatePickerProps):
             caption={formatDate(date, today)}
             variant={date === value ? 'tinted' : 'secondary'}
             onPress={() => chooseDate(date)}
-            className="flex-1"
+            flex={1}
           />
         ))}
       </View>

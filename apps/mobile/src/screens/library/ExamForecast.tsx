@@ -45,7 +45,7 @@ export function ExamForecast({ work, targetDate, requiredGoal }: ExamForecastPro
     cards: learnedItems.map(({ card }) => card),
     upcomingCount,
     dailyNewGoal: requiredGoal,
-    // The quiet days after the last new word would understate the average.
+    // The days after the last new word have fewer reviews and would lower the average.
     dayCount: upcomingCount > 0 ? countDaysToFinish(work, requiredGoal) + 1 : remainingDayCount,
     nowMs,
   });

@@ -49,14 +49,14 @@ export function ExamPlanRow({ bookId, onGoalChange }: ExamPlanRowProps): ReactEl
           label="取消计划"
           variant="secondary"
           onPress={() => saveTargetDate(null)}
-          className="flex-1"
+          flex={1}
         />
       )}
       <Button
         label="按这个计划学"
         isDisabled={requiredGoal === null}
         onPress={() => saveTargetDate(draftDate)}
-        className="flex-[2]"
+        flex={2}
       />
     </>
   );

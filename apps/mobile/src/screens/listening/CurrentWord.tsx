@@ -3,22 +3,21 @@ import { View } from 'react-native';
 
 import { Headword } from '../../components/Headword';
 import { JapaneseText } from '../../components/JapaneseText';
-import { Emphasis, Typography } from '../../components/Typography';
-import { splitExampleSentence } from '../../domain/exampleSentence';
+import { Typography } from '../../components/Typography';
 import { getGloss, getHeadword, type StudyWord } from '../../domain/studyWord';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
+import { ExampleSentence } from '../common/ExampleSentence';
 
 /** Unlike the study card, it has no speech button, which would interrupt the player. */
 export function CurrentWord({ word }: { word: StudyWord }): ReactElement {
   const isCompact = useIsCompact();
   const headword = getHeadword(word);
-  const example = word.exampleJa === null ? null : splitExampleSentence(word.exampleJa, word);
 
   return (
     <>
       <View className={`grow justify-center ${isCompact ? 'gap-3' : 'gap-5'}`}>
         <View>
-          <Headword text={headword} maxFontSize={isCompact ? 44 : undefined} />
+          <Headword text={headword} />
           {headword !== word.kana && (
             <JapaneseText
               variant="large"
@@ -42,18 +41,9 @@ export function CurrentWord({ word }: { word: StudyWord }): ReactElement {
           )}
         </View>
       </View>
-      {example !== null && !isCompact && (
+      {word.exampleJa !== null && !isCompact && (
         <View className="gap-1 rounded-card border border-border bg-surface p-4">
-          <JapaneseText variant="sentence" className="text-center">
-            {example.before}
-            <Emphasis>{example.match}</Emphasis>
-            {example.after}
-          </JapaneseText>
-          {word.exampleZh !== null && (
-            <Typography color="secondary" className="text-center">
-              {word.exampleZh}
-            </Typography>
-          )}
+          <ExampleSentence word={word} sentence={word.exampleJa} isCentered />
         </View>
       )}
     </>

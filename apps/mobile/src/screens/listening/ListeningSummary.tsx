@@ -58,8 +58,8 @@ export function ListeningSummary({ session }: { session: ListeningSession }): Re
         ListHeaderComponent={header}
       />
       <ScreenFooter>
-        <Button label="再听一遍" variant="secondary" onPress={replayWords} className="flex-1" />
-        <Button label="完成" onPress={navigation.goBack} className="flex-[2]" />
+        <Button label="再听一遍" variant="secondary" onPress={replayWords} flex={1} />
+        <Button label="完成" onPress={navigation.goBack} flex={2} />
       </ScreenFooter>
     </>
   );

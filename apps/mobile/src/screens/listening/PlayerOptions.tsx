@@ -21,21 +21,21 @@ export function PlayerOptions(): ReactElement {
         caption="间隔"
         variant="secondary"
         onPress={() => setVisibleSheet('gap')}
-        className="flex-1"
+        flex={1}
       />
       <Button
         label={`${repeatCount} 遍`}
         caption="每词朗读"
         variant="secondary"
         onPress={() => setVisibleSheet('repeat')}
-        className="flex-1"
+        flex={1}
       />
       <Button
         label={isLooping ? '开' : '关'}
         caption="列表循环"
         variant={isLooping ? 'tinted' : 'secondary'}
         onPress={() => dispatch(listeningOptionsChanged({ isLooping: !isLooping }))}
-        className="flex-1"
+        flex={1}
       />
       <OptionSheet
         title="每遍读完后间隔"

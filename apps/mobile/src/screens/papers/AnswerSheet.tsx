@@ -70,7 +70,7 @@ export function AnswerSheet({
       const secondaryAction = { ...resumeAction, label: '再检查一下' };
       return { title: '本科目已全部作答', message, secondaryAction, primaryAction: confirmAction };
     }
-    // The primary button covers 下一题, so repeated taps there must not forfeit questions.
+    // The primary button covers 下一题, so repeated taps there must not end the section.
     const title = `还有 ${unansweredCount} 题未作答`;
     return { title, message, secondaryAction: confirmAction, primaryAction: resumeAction };
   }
@@ -79,8 +79,8 @@ export function AnswerSheet({
 
   const footer = (
     <>
-      <Button {...secondaryAction} variant="secondary" className="flex-1" />
-      <Button {...primaryAction} className="flex-1" />
+      <Button {...secondaryAction} variant="secondary" flex={1} />
+      <Button {...primaryAction} flex={1} />
     </>
   );
   return (

@@ -1,11 +1,12 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Timer from 'lucide-react-native/icons/timer';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { TONE_STYLES } from '../../components/tones';
 import { Typography } from '../../components/Typography';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatCountdown } from '../../domain/formatting';
 import { MINUTE_MS } from '../../domain/time';
 import { useTickingNow } from '../common/useTickingNow';
@@ -17,11 +18,7 @@ export function Countdown({ endsAt }: { endsAt: string }): ReactElement {
   const { backgroundClass, color } = TONE_STYLES[isLastMinute ? 'danger' : 'neutral'];
   const remainingTime = formatCountdown(remainingMs);
 
-  useEffect(() => {
-    if (isLastMinute) {
-      AccessibilityInfo.announceForAccessibility('本科目剩余时间不到 1 分钟');
-    }
-  }, [isLastMinute]);
+  useAnnouncement(isLastMinute ? '本科目剩余时间不到 1 分钟' : undefined);
 
   return (
     <View

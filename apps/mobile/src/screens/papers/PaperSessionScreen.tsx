@@ -13,7 +13,7 @@ import { usePaperState } from '../../store/papers/usePaperState';
 import { RunningSection } from './RunningSection';
 import { SectionPause } from './SectionPause';
 import { UnavailablePaper } from './UnavailablePaper';
-import { useSectionExpiry } from './useSectionExpiry';
+import { useSectionExpiry } from '../common/useSectionExpiry';
 
 /** Runs the existing draft of the paper, and is replaced by the result after submission. */
 export function PaperSessionScreen({

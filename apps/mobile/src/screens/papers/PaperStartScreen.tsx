@@ -15,14 +15,14 @@ import { selectAttemptsOfPaper, selectDraft } from '../../store/papers/paperSele
 import { draftRemoved } from '../../store/papers/papersSlice';
 import { startSection } from '../../store/papers/paperThunks';
 import { usePaperState } from '../../store/papers/usePaperState';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
 import { AttemptRows } from './AttemptRows';
 import { PaperCover } from './PaperCover';
 import { KIND_LABELS } from './paperLabels';
 import { PaperRules } from './PaperRules';
 import { SectionRows } from './SectionRows';
 import { UnavailablePaper } from './UnavailablePaper';
-import { useSectionExpiry } from './useSectionExpiry';
+import { useSectionExpiry } from '../common/useSectionExpiry';
 
 export function PaperStartScreen({ route }: StaticScreenProps<{ paperId: string }>): ReactElement {
   const { paperId } = route.params;
@@ -111,14 +111,10 @@ function StartActions({ paper, hasDraft, isRetake }: StartActionsProps): ReactEl
             label="放弃作答"
             variant="secondary"
             onPress={() => setIsDiscardVisible(true)}
-            className="flex-1"
+            flex={1}
           />
         )}
-        <Button
-          label={hasDraft ? '继续作答' : startLabel}
-          onPress={openSession}
-          className="flex-[2]"
-        />
+        <Button label={hasDraft ? '继续作答' : startLabel} onPress={openSession} flex={2} />
       </ScreenFooter>
       <DecisionSheet
         isVisible={isDiscardVisible}

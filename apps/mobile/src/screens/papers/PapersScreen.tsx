@@ -16,7 +16,7 @@ import { TopBar } from '../../components/TopBar';
 import { VirtualList } from '../../components/VirtualList';
 import { usePaperCatalogQuery } from '../../store/papers/usePaperCatalogQuery';
 import { PaperRow } from './PaperRow';
-import { useSectionExpiry } from './useSectionExpiry';
+import { useSectionExpiry } from '../common/useSectionExpiry';
 
 const LEVEL_OPTIONS: Option<JlptLevel | null>[] = [
   { value: null, label: '全部' },

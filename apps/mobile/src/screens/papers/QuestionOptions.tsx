@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { PaperQuestion } from '../../api/generated/types.gen';
 import { Touchable } from '../../components/Touchable';
 import { hasChineseOptions } from '../../domain/paperText';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
 import { NumberMarker } from './NumberMarker';
 import { PaperText } from './PaperText';
 

@@ -11,7 +11,6 @@ interface QuestionPromptProps {
   isCompact: boolean;
 }
 
-/** The instruction, the reading passage and the sentence of a question. */
 export function QuestionPrompt({ stem, passage, isCompact }: QuestionPromptProps): ReactElement {
   const { instruction, sentence } = parseStem(stem);
   return (

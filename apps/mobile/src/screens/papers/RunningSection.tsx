@@ -23,7 +23,7 @@ interface RunningSectionProps {
 
 export function RunningSection({ paper, draft, endsAt }: RunningSectionProps): ReactElement {
   const dispatch = useAppDispatch();
-  const readElapsedMs = useForegroundStopwatch();
+  const takeElapsedMs = useForegroundStopwatch();
   const [sheetState, setSheetState] = useState({ isVisible: false, isConfirming: false });
   useKeepAwake('paper');
 
@@ -33,7 +33,7 @@ export function RunningSection({ paper, draft, endsAt }: RunningSectionProps): R
 
   /** Every call also stores the study time since the previous one. */
   function saveProgress(edit: DraftEdit = {}): void {
-    dispatch(editDraft(paper.id, edit, readElapsedMs()));
+    dispatch(editDraft(paper.id, edit, takeElapsedMs()));
   }
 
   function toggleFlag(): void {
@@ -99,7 +99,7 @@ export function RunningSection({ paper, draft, endsAt }: RunningSectionProps): R
           onPress={() => openQuestion(questionIndex - 1)}
           className="min-w-[72px]"
         />
-        <Button {...forwardAction} className="flex-1" />
+        <Button {...forwardAction} flex={1} />
       </ScreenFooter>
       <AnswerSheet
         {...sheetState}

@@ -50,7 +50,7 @@ export function SectionPause({ paper, draft }: SectionPauseProps): ReactElement 
         <Button
           label="开始下一科目"
           onPress={() => guardTap(() => dispatch(startSection(paper)))}
-          className="flex-1"
+          flex={1}
         />
       </ScreenFooter>
     </>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
 import { ListSkeleton } from '../../components/ListSkeleton';
@@ -10,7 +9,8 @@ import { TopBar } from '../../components/TopBar';
 import { useAppDispatch } from '../../store/hooks';
 import { draftRemoved } from '../../store/papers/papersSlice';
 import type { UnavailablePaperState } from '../../store/papers/usePaperState';
-import { SignedOutView } from '../account/SignedOutView';
+import { LockedView } from '../common/LockedView';
+import { SignedOutView } from '../common/SignedOutView';
 
 interface UnavailablePaperProps {
   paperId: string;
@@ -52,15 +52,7 @@ function UnavailableStatus({ paperId, state }: UnavailablePaperProps): ReactElem
     return <SignedOutView />;
   }
   if (state.status === 'locked') {
-    return (
-      <StatusView
-        icon={Lock}
-        tone="warning"
-        title="这是会员试卷"
-        message="记录都已保留，开通后即可继续。"
-        action={{ label: '开通会员', onPress: () => navigation.navigate('Paywall', {}) }}
-      />
-    );
+    return <LockedView title="这是会员试卷" message="记录都已保留，开通后即可继续。" />;
   }
   if (state.code === 'not_found') {
     const action = { label: '知道了', onPress: dismissPaper };

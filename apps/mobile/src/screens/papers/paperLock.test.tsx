@@ -36,7 +36,7 @@ test('renewing the membership returns to the running paper', async () => {
   expect(screen.getByRole('radio', { name: 'い' })).toBeChecked();
 });
 
-test('a paper locks when the server refuses a membership that the device considers active', async () => {
+test('a paper locks when the server rejects a membership that the device considers active', async () => {
   const { clock } = await openPaperList({ expiresAt: '2027-01-08T01:01:00.000Z' });
   await waitForDelivery();
   // The store's clock keeps the earlier time until its next tick.

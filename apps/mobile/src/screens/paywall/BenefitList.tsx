@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { WordBook } from '../../api/generated/types.gen';
-import { IconTile } from '../../components/IconTile';
-import { Typography } from '../../components/Typography';
+import { FeatureRow } from '../../components/FeatureRow';
 import { BOOK_CATEGORIES, CATEGORY_LABELS } from '../../domain/bookCategories';
 import { selectCatalog } from '../../store/content/contentSlice';
 import { useAppSelector } from '../../store/hooks';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
 
 function describePremiumBooks(catalog: WordBook[]): string {
   const labels = BOOK_CATEGORIES.flatMap((category) =>
@@ -31,16 +30,8 @@ export function BenefitList(): ReactElement {
   ];
   return (
     <View className={isCompact ? 'gap-2' : 'gap-4'}>
-      {benefits.map(({ icon, title, description }) => (
-        <View key={title} accessible className="flex-row items-center gap-3">
-          <IconTile icon={icon} tone="warning" />
-          <View className="flex-1">
-            <Typography variant="heading">{title}</Typography>
-            <Typography variant="caption" color="muted">
-              {description}
-            </Typography>
-          </View>
-        </View>
+      {benefits.map((benefit) => (
+        <FeatureRow key={benefit.title} {...benefit} tone="warning" />
       ))}
     </View>
   );

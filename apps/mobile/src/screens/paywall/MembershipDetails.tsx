@@ -46,7 +46,7 @@ export function MembershipDetails({ onDone }: { onDone: () => void }): ReactElem
         </Section>
       </ScreenBody>
       <ScreenFooter>
-        <Button label="完成" onPress={onDone} className="flex-1" />
+        <Button label="完成" onPress={onDone} flex={1} />
       </ScreenFooter>
     </>
   );

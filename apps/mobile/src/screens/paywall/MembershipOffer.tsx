@@ -10,7 +10,7 @@ import { Emphasis, Typography } from '../../components/Typography';
 import { isAwaitingVerification, isPurchaseInProgress } from '../../domain/purchase';
 import { selectUser } from '../../store/account/accountSlice';
 import { useAppSelector } from '../../store/hooks';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
 import { BenefitList } from './BenefitList';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseFooter } from './PurchaseFooter';

@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import type { Plan } from '../../services/billing';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
 import { PURCHASE_NOTICES } from './purchaseNotices';
 import { PERIOD_LABELS, type PlansState } from './usePlans';
 

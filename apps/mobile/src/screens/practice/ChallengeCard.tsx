@@ -15,13 +15,13 @@ import { buildChallengeQuestion, getChoiceText } from '../../domain/practiceQues
 import { getPromptText, getSpokenText, type StudyWord } from '../../domain/studyWord';
 import { useServices } from '../../services/ServicesContext';
 import { SpeechButton } from '../common/SpeechButton';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
 import { useSpeech } from '../common/useSpeech';
 import { useTapGuard } from '../common/useTapGuard';
 import { ChoiceCard, type ChoiceStatus, useChoiceFontSize } from './ChoiceCard';
 import { useTimeout } from './useTimeout';
 
-/** A wrong answer stays longer, to show the right option and to make guessing unprofitable. */
+/** A wrong answer stays longer, to show the correct option and to penalize guessing. */
 const OUTCOMES = {
   unanswered: { label: '选出正确的释义', icon: Zap, tone: 'neutral', durationMs: null },
   correct: { label: '答对了 +1', icon: CircleCheck, tone: 'primary', durationMs: 350 },
@@ -45,7 +45,6 @@ interface ChallengeCardProps {
   onNext: () => void;
 }
 
-/** One question: the word, the result strip and 2 × 2 options. */
 export function ChallengeCard({
   roundWords,
   questionIndex,
@@ -86,7 +85,7 @@ export function ChallengeCard({
   return (
     <ScreenBody>
       <View className="grow items-center justify-center">
-        <Headword text={promptText} maxFontSize={isCompact ? 44 : undefined} />
+        <Headword text={promptText} />
         {word.kanji !== null && (
           <JapaneseText variant="sentence" color="secondary" className="text-center">
             {promptText === word.kanji ? word.kana : revealedKanji}

@@ -13,7 +13,7 @@ import { CHALLENGE_DURATION_MS } from '../../domain/practiceQuestions';
 import { SECOND_MS } from '../../domain/time';
 import { useAppSelector } from '../../store/hooks';
 import { selectChallengeScores } from '../../store/records/recordSelectors';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
 import { type PracticeSession, useCanStartRound } from './usePracticeSession';
 
 interface ChallengeIntroProps {
@@ -62,7 +62,7 @@ export function ChallengeIntro({ session, bestScore, onStart }: ChallengeIntroPr
           label={canStartRound ? '开始挑战' : '没有可以练习的单词了'}
           isDisabled={!canStartRound}
           onPress={onStart}
-          className="flex-1"
+          flex={1}
         />
       </ScreenFooter>
     </>

@@ -36,14 +36,14 @@ async function startChallenge(earlierScores?: number[]) {
   return services;
 }
 
-function getRightOption() {
+function getCorrectOption() {
   return listVisibleHeadwords().join().replace('単語', '释义');
 }
 
 /** Each answer takes 1.5 seconds. */
 async function answerCorrectly(answerCount: number) {
   for (let answerIndex = 0; answerIndex < answerCount; answerIndex += 1) {
-    await pressAfterDelay(getRightOption());
+    await pressAfterDelay(getCorrectOption());
     await advanceTime(500);
   }
 }
@@ -51,7 +51,7 @@ async function answerCorrectly(answerCount: number) {
 async function answerWrongly() {
   await advanceTime(1000);
   fireEvent.press(
-    screen.getAllByRole('button', { name: new RegExp(`^(?!${getRightOption()})释义`) })[0]!,
+    screen.getAllByRole('button', { name: new RegExp(`^(?!${getCorrectOption()})释义`) })[0]!,
   );
 }
 
@@ -92,7 +92,7 @@ test('the countdown starts with the round, not on the ready screen', async () =>
   expect(screen.getByText('60 秒')).toBeOnTheScreen();
 });
 
-test('a wrong answer marks the right option and scores nothing', async () => {
+test('a wrong answer marks the correct option and scores nothing', async () => {
   await startChallenge();
 
   await answerWrongly();

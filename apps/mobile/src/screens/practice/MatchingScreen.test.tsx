@@ -35,7 +35,7 @@ async function completeGrid() {
 beforeEach(startFakeTime);
 afterEach(() => jest.restoreAllMocks());
 
-test('a right pair moves its card up one stage', async () => {
+test('a correct pair moves its card up one stage', async () => {
   const services = await openHubEntry('配对', sixWordSetup);
 
   await pairCards(1);

@@ -37,7 +37,7 @@ export function PoolNotice({ source, onNavigate }: PoolNoticeProps): ReactElemen
   }
 }
 
-/** The step that lets the learner study more words now. */
+/** Links to the screen on which the learner can get more learned words. */
 function useStudyLink(): ButtonAction {
   const navigation = useNavigation();
   const { status } = useAppSelector(selectDailyTask);

@@ -94,10 +94,10 @@ export function PracticeResult({
           label="完成"
           variant={canStartRound ? 'secondary' : 'primary'}
           onPress={() => guardTap(navigation.goBack)}
-          className="flex-1"
+          flex={1}
         />
         {canStartRound && (
-          <Button label="再来一轮" onPress={() => guardTap(onNextRound)} className="flex-[2]" />
+          <Button label="再来一轮" onPress={() => guardTap(onNextRound)} flex={2} />
         )}
       </ScreenFooter>
     </>

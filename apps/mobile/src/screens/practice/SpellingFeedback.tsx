@@ -32,10 +32,10 @@ export function SpellingFeedback({
   const guardTap = useTapGuard();
   const { speakAutomatically } = useSpeech();
   const { isCorrect } = result;
-  const verdict = isCorrect ? { title: '拼写正确' } : describeMisspelling(result);
+  const resultText = isCorrect ? { title: '拼写正确' } : describeMisspelling(result);
 
   // The notice announces a mistake itself.
-  useAnnouncement(isCorrect ? verdict.title : undefined);
+  useAnnouncement(isCorrect ? resultText.title : undefined);
   useEffect(() => {
     speakAutomatically(getSpokenText(word));
   }, [speakAutomatically, word]);
@@ -51,7 +51,7 @@ export function SpellingFeedback({
             <Notice
               icon={isCorrect ? CircleCheck : CircleX}
               tone={isCorrect ? 'primary' : 'danger'}
-              {...verdict}
+              {...resultText}
             />
             <View className="flex-row items-center gap-3 px-1">
               <View className="flex-1">
@@ -64,11 +64,7 @@ export function SpellingFeedback({
         </FadeInView>
       </ScreenBody>
       <ScreenFooter>
-        <Button
-          label={nextAction.label}
-          onPress={() => guardTap(nextAction.onPress)}
-          className="flex-1"
-        />
+        <Button label={nextAction.label} onPress={() => guardTap(nextAction.onPress)} flex={1} />
       </ScreenFooter>
     </>
   );

@@ -5,7 +5,7 @@ import { fitFontSize } from '../../components/fitFontSize';
 import { Typography } from '../../components/Typography';
 import { getGloss, type StudyWord } from '../../domain/studyWord';
 import { GUTTER, TEXT_STYLES } from '../../theme/tokens';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
 
 const { hero, display, large, heading } = TEXT_STYLES;
 

@@ -11,7 +11,7 @@ import type { RoundWords } from '../../domain/practicePool';
 import { findTypedSynonym } from '../../domain/practiceQuestions';
 import { checkSpelling, previewKana, type SpellingResult } from '../../domain/spelling';
 import { getHeadword, type StudyWord } from '../../domain/studyWord';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
 import { useTapGuard } from '../common/useTapGuard';
 import { SpellingPrompt } from './SpellingPrompt';
 
@@ -103,14 +103,14 @@ export function SpellingQuestion({
           variant="secondary"
           size={buttonSize}
           onPress={() => guardTap(() => onAnswer(checkSpelling('', word.kana)))}
-          className="flex-1"
+          flex={1}
         />
         <Button
           label="检查"
           size={buttonSize}
           isDisabled={typedKana === ''}
           onPress={checkInput}
-          className="flex-[2]"
+          flex={2}
         />
       </ScreenFooter>
     </>

@@ -16,7 +16,7 @@ import { formatCount } from '../../domain/formatting';
 import type { PracticeMode } from '../../domain/practicePool';
 import { useAppSelector } from '../../store/hooks';
 import { selectWrongItems } from '../../store/study/studySelectors';
-import { useWordExport } from '../words/useWordExport';
+import { useWordExport } from '../common/useWordExport';
 import { ModeGrid } from './ModeGrid';
 import { PoolNotice } from './PoolNotice';
 import { WrongWordRow } from './WrongWordRow';
@@ -81,7 +81,7 @@ function PracticeFooter(): ReactElement {
   return (
     <>
       <ScreenFooter>
-        <Button label="练习这些词" onPress={() => setIsSheetVisible(true)} className="flex-1" />
+        <Button label="练习这些词" onPress={() => setIsSheetVisible(true)} flex={1} />
       </ScreenFooter>
       <Sheet title="选择练习方式" isVisible={isSheetVisible} onClose={closeSheet}>
         <PoolNotice source="wrong" onNavigate={closeSheet} />

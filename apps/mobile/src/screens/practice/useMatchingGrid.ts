@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildMatchingGrid, type MatchingRow } from '../../domain/practiceQuestions';
@@ -30,12 +30,7 @@ export function useMatchingGrid(session: PracticeSession): MatchingGrid {
     matchedWords.length === rows.length ? FEEDBACK_DURATION_MS : null,
   );
 
-  useEffect(() => {
-    if (wrongPair !== null) {
-      const timer = setTimeout(() => setWrongPair(null), FEEDBACK_DURATION_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [wrongPair]);
+  useTimeout(() => setWrongPair(null), wrongPair === null ? null : FEEDBACK_DURATION_MS);
 
   function checkPair({ word, meaning }: MatchingRow): void {
     const isCorrect = word === meaning;

@@ -4,7 +4,7 @@ import { buildCustomWord } from '../../../dev/testing/builders';
 import { type DeviceSetup, startFakeTime } from '../../../dev/testing/device';
 import { pressButton, renderApp, typeText } from '../../../dev/testing/renderApp';
 
-async function searchFor(
+async function searchWords(
   query: string,
   setup: DeviceSetup = { settings: { activeBookId: 'jlpt-n5' } },
 ) {
@@ -16,25 +16,25 @@ async function searchFor(
 beforeEach(startFakeTime);
 
 test('finds a word of a cached book', async () => {
-  await searchFor('toshokan');
+  await searchWords('toshokan');
 
   expect(screen.getByText('図書館')).toBeOnTheScreen();
 });
 
 test('finds a custom word', async () => {
-  await searchFor('樱花', { customWords: [buildCustomWord()] });
+  await searchWords('樱花', { customWords: [buildCustomWord()] });
 
   expect(screen.getByText('さくら')).toBeOnTheScreen();
 });
 
 test('offers to add a word that is not found', async () => {
-  await searchFor('量子力学');
+  await searchWords('量子力学');
 
   expect(screen.getByRole('button', { name: '添加到我的单词' })).toBeOnTheScreen();
 });
 
 test('clearing the query removes the results', async () => {
-  await searchFor('toshokan');
+  await searchWords('toshokan');
 
   await pressButton('清空');
 
@@ -42,7 +42,7 @@ test('clearing the query removes the results', async () => {
 });
 
 test('leads to the Library when no book is cached', async () => {
-  await searchFor('neko', {});
+  await searchWords('neko', {});
 
   await pressButton('去词库');
 

@@ -22,7 +22,7 @@ export function SheetRow({ children, ...rowProps }: SheetRowProps): ReactElement
       <Sheet
         isVisible={isVisible}
         title={rowProps.title}
-        footer={<Button label="完成" onPress={closeSheet} className="flex-1" />}
+        footer={<Button label="完成" onPress={closeSheet} flex={1} />}
         onClose={closeSheet}
       >
         {children}

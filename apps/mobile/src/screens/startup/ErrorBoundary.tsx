@@ -47,11 +47,7 @@ class RenderErrorCatcher extends Component<RenderErrorCatcherProps, { hasError: 
           />
         </ScreenBody>
         <ScreenFooter>
-          <Button
-            label="回到首页"
-            onPress={() => this.setState({ hasError: false })}
-            className="flex-1"
-          />
+          <Button label="回到首页" onPress={() => this.setState({ hasError: false })} flex={1} />
         </ScreenFooter>
       </Screen>
     );

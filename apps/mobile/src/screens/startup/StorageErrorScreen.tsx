@@ -36,13 +36,8 @@ export function StorageErrorScreen({ hasRetried, onRetry }: StorageErrorScreenPr
         />
       </ScreenBody>
       <ScreenFooter>
-        <Button
-          label="导出备份"
-          variant="secondary"
-          onPress={exportStoredValues}
-          className="flex-1"
-        />
-        <Button label="重试" onPress={onRetry} className="flex-[2]" />
+        <Button label="导出备份" variant="secondary" onPress={exportStoredValues} flex={1} />
+        <Button label="重试" onPress={onRetry} flex={2} />
       </ScreenFooter>
     </Screen>
   );

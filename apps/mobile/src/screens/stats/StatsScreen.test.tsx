@@ -21,7 +21,7 @@ const history = {
   ],
 };
 
-function readFigures() {
+function listMetricLabels() {
   return screen
     .getAllByLabelText(/^(新词|复习|正确率|学习|专注) /)
     .map((metric) => metric.props['aria-label']);
@@ -30,10 +30,10 @@ function readFigures() {
 beforeEach(startFakeTime);
 
 describe('without records', () => {
-  test('the figures are zero and the accuracy is a dash', async () => {
+  test('the metrics are zero and the accuracy is a dash', async () => {
     await openStats();
 
-    expect(readFigures()).toEqual([
+    expect(listMetricLabels()).toEqual([
       '新词 0 个',
       '复习 0 次',
       '正确率 —',
@@ -51,7 +51,7 @@ describe('without records', () => {
   });
 });
 
-describe('figures', () => {
+describe('metrics', () => {
   test.each([
     ['日', ['新词 4 个', '复习 6 次', '正确率 100 %', '学习 1 分钟', '专注 1 分钟']],
     ['周', ['新词 14 个', '复习 36 次', '正确率 80 %', '学习 2 分钟', '专注 26 分钟']],
@@ -61,7 +61,7 @@ describe('figures', () => {
 
     await pressTab(unitLabel);
 
-    expect(readFigures()).toEqual(expected);
+    expect(listMetricLabels()).toEqual(expected);
   });
 
   test('six rounds of 40 seconds are 4 study minutes', async () => {
@@ -69,7 +69,7 @@ describe('figures', () => {
 
     await openStats({ studyLogs });
 
-    expect(readFigures()).toContain('学习 4 分钟');
+    expect(listMetricLabels()).toContain('学习 4 分钟');
   });
 
   test('listening alone leaves the accuracy a dash', async () => {
@@ -77,7 +77,7 @@ describe('figures', () => {
       studyLogs: [buildStudyLog({ kind: 'listen', reviewCount: 0, correct: 0, total: 0 })],
     });
 
-    expect(readFigures()).toContain('正确率 —');
+    expect(listMetricLabels()).toContain('正确率 —');
   });
 
   test('a focus session alone removes the notice', async () => {
@@ -96,7 +96,7 @@ describe('figures', () => {
 
     await pressTab('统计');
 
-    expect(readFigures()).toContain('新词 1 个');
+    expect(listMetricLabels()).toContain('新词 1 个');
   });
 });
 
@@ -111,7 +111,7 @@ describe('paging', () => {
 
     await pressButton(buttonLabel);
 
-    expect(readFigures()).toContain(expected);
+    expect(listMetricLabels()).toContain(expected);
   });
 
   test.each(['下一周', '回到本周'])('%s returns from the previous week', async (buttonLabel) => {

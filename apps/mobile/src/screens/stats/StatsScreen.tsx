@@ -21,7 +21,7 @@ import { selectChartDays, selectHasRecords } from '../../store/stats/statsSelect
 import { CardCounts } from './CardCounts';
 import { DueForecast } from './DueForecast';
 import { PeriodCharts } from './PeriodCharts';
-import { PeriodFigures } from './PeriodFigures';
+import { PeriodMetrics } from './PeriodMetrics';
 import { StudyCalendar } from './StudyCalendar';
 import { usePeriodSelection } from './usePeriodSelection';
 
@@ -76,7 +76,7 @@ export function StatsScreen(): ReactElement {
             previous={{ label: labels.previous, isDisabled: !hasPrevious, onPress: showPrevious }}
             next={{ label: labels.next, isDisabled: !hasNext, onPress: showNext }}
           />
-          <PeriodFigures totals={totals}>
+          <PeriodMetrics totals={totals}>
             {hasNext && (
               <Touchable
                 onPress={showCurrent}
@@ -88,7 +88,7 @@ export function StatsScreen(): ReactElement {
                 </Typography>
               </Touchable>
             )}
-          </PeriodFigures>
+          </PeriodMetrics>
         </View>
         <PeriodCharts unit={unit} date={date} today={today} days={days} />
         <Divider />

@@ -6,7 +6,7 @@ import { openStats } from '../../../dev/testing/statsSteps';
 import { gradeCard, startStudy } from '../../../dev/testing/studySteps';
 import { selectCards } from '../../store/records/recordSelectors';
 
-async function studyThenMoveToTokyo(shanghaiTime: string) {
+async function answerThenChangeTimeZone(shanghaiTime: string) {
   jest.setSystemTime(Date.parse(`2027-01-08T${shanghaiTime}+08:00`));
   const services = await startStudy({ settings: { activeBookId: 'jlpt-n5' } });
   await gradeCard('认识');
@@ -19,7 +19,7 @@ beforeEach(startFakeTime);
 
 // 07:30 is on the previous date in UTC, and 23:30 is on the next date in Tokyo.
 test.each(['07:30', '23:30'])('a log of %s in Shanghai keeps its date in Tokyo', async (time) => {
-  await studyThenMoveToTokyo(time);
+  await answerThenChangeTimeZone(time);
 
   await pressTab('统计');
 
@@ -27,7 +27,7 @@ test.each(['07:30', '23:30'])('a log of %s in Shanghai keeps its date in Tokyo',
 });
 
 test('a card answered at 07:30 in Shanghai keeps its dueAt in Tokyo', async () => {
-  const services = await studyThenMoveToTokyo('07:30');
+  const services = await answerThenChangeTimeZone('07:30');
 
   const cards = selectCards(await readStoredState(services));
 

@@ -3,6 +3,10 @@ import type { ReactElement } from 'react';
 import { Button, type ButtonVariant } from '../../components/Button';
 import { formatInterval } from '../../domain/formatting';
 import { calculateTransition, type Grade } from '../../domain/scheduler';
+import { useTapGuard } from '../common/useTapGuard';
+
+/** The second tap of a double tap lands on a grade button; it must not grade an unread card. */
+const GRADE_DELAY_MS = 200;
 
 const GRADE_BUTTONS: { grade: Grade; label: string; variant: ButtonVariant }[] = [
   { grade: 'dontKnow', label: '不认识', variant: 'danger' },
@@ -21,6 +25,7 @@ interface GradeButtonsProps {
 }
 
 export function GradeButtons({ stage, onGrade }: GradeButtonsProps): ReactElement {
+  const guardTap = useTapGuard(GRADE_DELAY_MS);
   return (
     <>
       {GRADE_BUTTONS.map(({ grade, label, variant }) => (
@@ -29,8 +34,8 @@ export function GradeButtons({ stage, onGrade }: GradeButtonsProps): ReactElemen
           label={label}
           caption={describeOutcome(stage, grade)}
           variant={variant}
-          onPress={() => onGrade(grade)}
-          className="flex-1"
+          onPress={() => guardTap(() => onGrade(grade))}
+          flex={1}
         />
       ))}
     </>

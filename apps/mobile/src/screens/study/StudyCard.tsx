@@ -14,14 +14,11 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectPreferences } from '../../store/settings/preferencesSlice';
 import { selectCard } from '../../store/study/studySelectors';
-import { useIsCompact } from '../common/useIsCompact';
+import { useIsCompact } from '../../components/useIsCompact';
 import { useSpeech } from '../common/useSpeech';
 import { WordMeaning } from '../common/WordMeaning';
 import { WordReading } from '../common/WordReading';
 import { GradeButtons } from './GradeButtons';
-
-/** The second tap of a double tap lands on a grade button; it must not grade an unread card. */
-const GRADE_DELAY_MS = 200;
 
 interface StudyCardProps {
   item: StudyItem;
@@ -30,16 +27,13 @@ interface StudyCardProps {
 
 export function StudyCard({ item, onGrade }: StudyCardProps): ReactElement {
   const { word } = item;
-  const { clock, speech } = useServices();
+  const { speech } = useServices();
   const { speakAutomatically } = useSpeech();
   const isCompact = useIsCompact();
   // Sync can change a card after the queue was built.
   const card = useAppSelector((state) => selectCard(state, word.id)) ?? item.card;
   const { recallsBeforeReveal } = useAppSelector(selectPreferences);
-  const [revealedAtMs, setRevealedAtMs] = useState(() =>
-    isLearned(card) && recallsBeforeReveal ? null : clock.getNowMs(),
-  );
-  const isRevealed = revealedAtMs !== null;
+  const [isRevealed, setIsRevealed] = useState(!isLearned(card) || !recallsBeforeReveal);
 
   useEffect(() => {
     if (isRevealed) {
@@ -48,19 +42,13 @@ export function StudyCard({ item, onGrade }: StudyCardProps): ReactElement {
     }
   }, [isRevealed, speakAutomatically, speech, word]);
 
-  function gradeCard(grade: Grade): void {
-    if (isRevealed && Math.abs(clock.getNowMs() - revealedAtMs) >= GRADE_DELAY_MS) {
-      onGrade(grade);
-    }
-  }
-
   return (
     <>
       <ScreenBody>
         <View className={isCompact ? 'pt-0' : 'pt-8'}>
           <View className="items-center gap-2">
             {isLearned(card) ? <Badge label="复习" /> : <Badge label="新词" tone="primary" />}
-            <Headword text={getHeadword(word)} maxFontSize={isCompact ? 44 : undefined} />
+            <Headword text={getHeadword(word)} />
           </View>
           {isRevealed ? (
             <FadeInView>
@@ -79,13 +67,9 @@ export function StudyCard({ item, onGrade }: StudyCardProps): ReactElement {
       </ScreenBody>
       <ScreenFooter>
         {isRevealed ? (
-          <GradeButtons stage={card.stage} onGrade={gradeCard} />
+          <GradeButtons stage={card.stage} onGrade={onGrade} />
         ) : (
-          <Button
-            label="显示答案"
-            onPress={() => setRevealedAtMs(clock.getNowMs())}
-            className="flex-1"
-          />
+          <Button label="显示答案" onPress={() => setIsRevealed(true)} flex={1} />
         )}
       </ScreenFooter>
     </>

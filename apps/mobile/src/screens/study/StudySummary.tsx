@@ -69,8 +69,8 @@ export function StudySummary({ answers, onNextGroup }: StudySummaryProps): React
       />
       {remainingCount > 0 ? (
         <ScreenFooter>
-          <Button label="完成" variant="secondary" onPress={navigation.goBack} className="flex-1" />
-          <Button label="再来一组" onPress={onNextGroup} className="flex-[2]" />
+          <Button label="完成" variant="secondary" onPress={navigation.goBack} flex={1} />
+          <Button label="再来一组" onPress={onNextGroup} flex={2} />
         </ScreenFooter>
       ) : (
         <ScreenFooter>
@@ -79,10 +79,10 @@ export function StudySummary({ answers, onNextGroup }: StudySummaryProps): React
               label="练习错词"
               variant="secondary"
               onPress={() => navigation.dispatch(StackActions.replace('WrongWords'))}
-              className="flex-1"
+              flex={1}
             />
           )}
-          <Button label="完成" onPress={navigation.goBack} className="flex-[2]" />
+          <Button label="完成" onPress={navigation.goBack} flex={2} />
         </ScreenFooter>
       )}
     </>

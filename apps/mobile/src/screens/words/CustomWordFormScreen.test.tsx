@@ -84,7 +84,7 @@ describe('a new word', () => {
     expect(await readCustomWords(services)).toMatchObject([{ kana: 'テレビ' }]);
   });
 
-  test('a duplicate is refused', async () => {
+  test('a duplicate is rejected', async () => {
     await openNewWord({ customWords: [buildCustomWord()] });
     await typeWord('さくら', '樱花');
 

@@ -105,10 +105,10 @@ export function CustomWordFormScreen({
             label="保存并继续"
             variant="secondary"
             onPress={() => submitWord(saveAndContinue)}
-            className="flex-[2]"
+            flex={2}
           />
         )}
-        <Button label="保存" onPress={() => submitWord(saveAndLeave)} className="flex-[3]" />
+        <Button label="保存" onPress={() => submitWord(saveAndLeave)} flex={3} />
       </ScreenFooter>
       {discardSheet}
     </Screen>

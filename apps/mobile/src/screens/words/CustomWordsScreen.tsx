@@ -21,7 +21,7 @@ import {
 } from '../../store/words/customWordSelectors';
 import { SearchButton } from '../common/SearchButton';
 import { WordLink } from '../common/WordLink';
-import { useWordExport } from './useWordExport';
+import { useWordExport } from '../common/useWordExport';
 
 export function CustomWordsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -63,13 +63,13 @@ export function CustomWordsScreen(): ReactElement {
           label="批量导入"
           variant="secondary"
           onPress={() => navigation.navigate('ImportWords')}
-          className="flex-1"
+          flex={1}
         />
         <Button
           label="添加单词"
           icon={Plus}
           onPress={() => navigation.navigate('CustomWordForm', {})}
-          className="flex-[2]"
+          flex={2}
         />
       </ScreenFooter>
     </Screen>

@@ -95,7 +95,7 @@ export function ImportPasteStep({
         </Section>
       </ScreenBody>
       <ScreenFooter>
-        <Button label="预览" onPress={parseText} className="flex-1" />
+        <Button label="预览" onPress={parseText} flex={1} />
       </ScreenFooter>
     </>
   );

@@ -50,12 +50,12 @@ export function ImportPreviewStep({
         }
       />
       <ScreenFooter>
-        <Button label="返回修改" variant="secondary" onPress={onEdit} className="flex-1" />
+        <Button label="返回修改" variant="secondary" onPress={onEdit} flex={1} />
         <Button
           label={newRows.length === 0 ? '导入' : `导入 ${formatCount(newRows.length)} 个单词`}
           isDisabled={newRows.length === 0}
           onPress={() => onImport(newRows.map((row) => row.word))}
-          className="flex-[2]"
+          flex={2}
         />
       </ScreenFooter>
     </>

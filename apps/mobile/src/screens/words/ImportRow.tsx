@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
-import { JapaneseText } from '../../components/JapaneseText';
 import { Typography } from '../../components/Typography';
+import { WordTitle } from '../../components/WordTitle';
 import type { WordContent } from '../../domain/customWord';
-import { getHeadword } from '../../domain/studyWord';
 import type { PreviewRow } from '../../store/words/importPreview';
 
 const ROW_CLASSES = 'min-h-16 flex-row items-center gap-3 py-2';
@@ -40,20 +39,7 @@ export function ImportRow({ row }: { row: PreviewRow }): ReactElement {
 function ParsedWord({ word, isSkipped }: { word: WordContent; isSkipped: boolean }): ReactElement {
   return (
     <View className="flex-1">
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <JapaneseText
-          variant="title"
-          color={isSkipped ? 'muted' : 'foreground'}
-          className="max-w-full"
-        >
-          {getHeadword(word)}
-        </JapaneseText>
-        {word.kanji !== null && (
-          <JapaneseText variant="caption" color="muted" className="max-w-full">
-            {word.kana}
-          </JapaneseText>
-        )}
-      </View>
+      <WordTitle word={word} color={isSkipped ? 'muted' : 'foreground'} />
       <Typography color={isSkipped ? 'muted' : 'secondary'} numberOfLines={2}>
         {word.meaningZh}
       </Typography>

@@ -76,7 +76,7 @@ test('import is disabled without a valid row', async () => {
   expect(screen.getByRole('button', { name: '导入' })).toBeDisabled();
 });
 
-test('more than 2,000 rows are refused', async () => {
+test('more than 2,000 rows are rejected', async () => {
   await previewText('ねこ,猫\n'.repeat(2001));
 
   expect(screen.getByText('一次最多导入 2,000 行，请分几次导入')).toBeOnTheScreen();

@@ -9,7 +9,7 @@ import { selectIsPremium } from '../../store/premium/premiumSlice';
 /** Polled, because a single timeout would be late after the device has slept. */
 const POLL_INTERVAL_MS = 500;
 
-/** While the screen is focused, ends each section whose deadline has passed. */
+/** While the screen is focused, ends each paper section whose deadline has passed. */
 export function useSectionExpiry(): void {
   const dispatch = useAppDispatch();
   const hasDeadline = useAppSelector(

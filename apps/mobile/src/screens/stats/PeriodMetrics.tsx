@@ -6,13 +6,13 @@ import { formatAccuracy, formatCount } from '../../domain/formatting';
 import type { Totals } from '../../domain/statistics';
 import { roundToMinutes } from '../../domain/studyLog';
 
-interface PeriodFiguresProps {
+interface PeriodMetricsProps {
   totals: Totals;
   /** Fills the sixth cell of the grid. */
   children: ReactNode;
 }
 
-export function PeriodFigures({ totals, children }: PeriodFiguresProps): ReactElement {
+export function PeriodMetrics({ totals, children }: PeriodMetricsProps): ReactElement {
   return (
     <View className="gap-3">
       <View className="flex-row">

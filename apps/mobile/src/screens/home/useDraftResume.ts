@@ -5,7 +5,7 @@ import { useAppStore } from '../../store/hooks';
 import { selectAttempt, selectDrafts } from '../../store/papers/paperSelectors';
 import { endExpiredSections } from '../../store/papers/paperThunks';
 import { selectIsPremium } from '../../store/premium/premiumSlice';
-import { useSectionExpiry } from './useSectionExpiry';
+import { useSectionExpiry } from '../common/useSectionExpiry';
 
 /** At launch, opens a member's latest draft, or its result if the time ran out meanwhile. */
 export function useDraftResume(): void {
