@@ -33,8 +33,7 @@ export function DecisionSheet({
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
-        // The buttons stay on screen while the sheet slides out.
-        onPress={() => sheetProps.isVisible && onConfirm()}
+        onPress={onConfirm}
         flex={1}
       />
     </>

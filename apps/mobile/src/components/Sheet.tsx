@@ -9,6 +9,9 @@ import { IconButton } from './IconButton';
 import { ScreenFooter } from './Screen';
 import { Typography } from './Typography';
 
+/** The controls stay on screen while the sheet slides out, where a double tap would reach them. */
+const CLOSING_STYLE = { pointerEvents: 'none' } as const;
+
 export interface SheetControlProps {
   isVisible: boolean;
   /** Called for the close button, the backdrop, Android's back button and VoiceOver's escape. */
@@ -56,7 +59,11 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
         borderTopRightRadius: RADII.sheet,
       }}
     >
-      <View className="shrink" style={variables} onAccessibilityEscape={onClose}>
+      <View
+        className="shrink"
+        style={[variables, !isVisible && CLOSING_STYLE]}
+        onAccessibilityEscape={onClose}
+      >
         <View className="flex-row items-center pb-1 pl-4 pr-1.5 pt-3">
           <Typography role="heading" variant="title" className="flex-1">
             {title}

@@ -43,18 +43,22 @@ export function CodeStep({
     // After a network failure the digits stay, so that one tap retries them.
     onError: (error) => isCodeRejection(error) && setCode(''),
   });
-  const resendRequest = useCodeRequest((sentCode) => {
+  const resendRequest = useCodeRequest();
+  const isBusy = verification.isPending || isStartingSession;
+  const errorMessage = getSignInErrorMessage(resendRequest.error ?? verification.error);
+
+  function handleResent(sentCode: SentCode): void {
     setCode('');
     verification.reset();
     onResent(sentCode);
-  });
-  const isBusy = verification.isPending || isStartingSession;
-  const errorMessage = getSignInErrorMessage(resendRequest.error ?? verification.error);
+  }
 
   function enterCode(nextCode: string): void {
     setCode(nextCode);
     verification.reset();
-    resendRequest.reset();
+    if (resendRequest.isError) {
+      resendRequest.reset();
+    }
     if (nextCode.length === LOGIN_CODE_LENGTH) {
       verification.mutate(nextCode, { onSuccess: onVerified });
     }
@@ -89,7 +93,7 @@ export function CodeStep({
           <ResendButton
             resendAtMs={resendAtMs}
             isLoading={resendRequest.isPending}
-            onPress={() => resendRequest.mutate(email)}
+            onPress={() => resendRequest.mutate(email, { onSuccess: handleResent })}
           />
           <Button label="更换邮箱" variant="text" size="compact" onPress={onChangeEmail} />
         </View>

@@ -29,7 +29,7 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElement {
   const [email, setEmail] = useState(initialEmail);
   const [validationError, setValidationError] = useState<string>();
-  const request = useCodeRequest(onSent);
+  const request = useCodeRequest();
   const isThrottled = toRequestFailure(request.error).code === 'throttled';
 
   function changeEmail(text: string): void {
@@ -44,7 +44,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElemen
     if (!zLoginCodeRequest.safeParse({ email }).success) {
       setValidationError(email === '' ? '请输入邮箱地址' : '邮箱格式不正确，请检查');
     } else if (!request.isPending) {
-      request.mutate(email);
+      request.mutate(email, { onSuccess: onSent });
     }
   }
 

@@ -10,7 +10,7 @@ import {
 } from '../../../dev/testing/accountSteps';
 import { buildCard } from '../../../dev/testing/builders';
 import { getSampleWord, readStoredState, startFakeTime } from '../../../dev/testing/device';
-import { advanceTime, pressButton } from '../../../dev/testing/renderApp';
+import { advanceTime, pressButton, typeText } from '../../../dev/testing/renderApp';
 import { answerWord, createSyncedDevices, EMAIL } from '../../../dev/testing/syncSteps';
 import { MINUTE_MS } from '../../domain/time';
 import { selectUser } from '../../store/account/accountSlice';
@@ -138,6 +138,19 @@ test('resending after the countdown mails a new code and restarts the countdown'
 
   expect(services.inMemoryServer.getLoginCode(EMAIL)).not.toBe(code);
   expect(screen.getByText('60 秒后可重发')).toBeOnTheScreen();
+});
+
+test('a slow resend does not interrupt the entry of another email', async () => {
+  const { services } = await openCodeStep();
+  await advanceTime(60_500);
+  services.inMemoryServer.setFaults({ latencyMs: 3000 });
+  await pressSubmitButton('重新发送');
+  await pressButton('更换邮箱');
+  await typeText('邮箱', 'other@kotoha.test');
+
+  await advanceTime(4000);
+
+  expect(screen.getByLabelText('邮箱')).toHaveDisplayValue('other@kotoha.test');
 });
 
 test('a keychain failure is shown and leaves the app signed out', async () => {

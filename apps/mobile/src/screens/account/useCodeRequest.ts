@@ -12,9 +12,7 @@ export interface SentCode {
 }
 
 /** A mutation that mails a login code to the given address. */
-export function useCodeRequest(
-  onSent: (sentCode: SentCode) => void,
-): UseMutationResult<SentCode, Error, string> {
+export function useCodeRequest(): UseMutationResult<SentCode, Error, string> {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   return useMutation({
@@ -22,6 +20,5 @@ export function useCodeRequest(
       const { resendAfterSeconds } = await dispatch(sendLoginCode(email));
       return { email, resendAtMs: clock.getNowMs() + resendAfterSeconds * SECOND_MS };
     },
-    onSuccess: (sentCode) => onSent(sentCode),
   });
 }

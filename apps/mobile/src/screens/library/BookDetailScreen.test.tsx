@@ -9,11 +9,13 @@ import {
 } from '../../../dev/testing/device';
 import {
   advanceTime,
+  pressAfterDelay,
   pressButton,
   pressControl,
   pressTab,
   renderApp,
 } from '../../../dev/testing/renderApp';
+import { getBookPlan } from '../../domain/settings';
 
 const textbook = buildBook([
   buildWord({ kanji: '猫', kana: 'ねこ', lesson: 1 }),
@@ -118,6 +120,19 @@ describe('exam plan', () => {
       dailyNewGoal: 30,
       bookPlans: [{ bookId: 'test-book', targetDate: '2027-01-18' }],
     });
+  });
+
+  test('a double tap on 取消计划 does not save the plan again', async () => {
+    const services = await chooseExamDate('1 月 18 日');
+    await pressButton('按这个计划学');
+    await pressAfterDelay(/考试计划/);
+
+    await pressButton('取消计划');
+    await pressButton('按这个计划学');
+
+    expect(
+      getBookPlan((await readStoredState(services)).settings, 'test-book').targetDate,
+    ).toBeNull();
   });
 
   test('shows the expected daily reviews', async () => {

@@ -48,11 +48,7 @@ export function AnswerSheet({
   const unansweredCount = countUnanswered(gridProps.draft, section);
 
   const resumeAction = { label: '继续作答', onPress: onClose };
-  const confirmAction = {
-    label: isLastSection ? '确认交卷' : '确认结束',
-    // The buttons stay on screen while the sheet slides out.
-    onPress: () => isVisible && onConfirmEnd(),
-  };
+  const confirmAction = { label: isLastSection ? '确认交卷' : '确认结束', onPress: onConfirmEnd };
 
   function getContent(): SheetContent {
     if (!isConfirming) {

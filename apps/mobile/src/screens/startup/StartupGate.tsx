@@ -32,7 +32,9 @@ export function StartupGate({ children }: StartupGateProps): ReactElement | null
       },
       (error: Error) => {
         services.crashReporter.reportError(error);
-        setState({ status: 'failed' });
+        if (isCurrent) {
+          setState({ status: 'failed' });
+        }
       },
     );
     return () => {

@@ -42,6 +42,15 @@ test('the error screen exports the stored values unchanged', async () => {
   expect(fileSharing.sharedFiles).toMatchObject([{ content: '{"cards/0":"[{"}' }]);
 });
 
+test('a failed export of the stored values is shown', async () => {
+  const { fileSharing } = await launchWithInvalidStorage();
+  jest.spyOn(fileSharing, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
+
+  await pressButton('导出备份');
+
+  expect(screen.getByText('导出失败，请重试')).toBeOnTheScreen();
+});
+
 test('a retry opens the app once the storage is readable', async () => {
   const { progressStorage } = await launchWithInvalidStorage();
   progressStorage.setItem('cards/0', '[]');

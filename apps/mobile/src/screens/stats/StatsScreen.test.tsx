@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildStudyLog } from '../../../dev/testing/builders';
 import { startFakeTime } from '../../../dev/testing/device';
-import { advanceTime, pressButton, pressTab } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressAfterDelay,
+  pressButton,
+  pressTab,
+} from '../../../dev/testing/renderApp';
 import { buildFocusSessionAt } from '../../../dev/testing/statsBuilders';
 import { openStats } from '../../../dev/testing/statsSteps';
 import { gradeCard } from '../../../dev/testing/studySteps';
@@ -92,7 +97,7 @@ describe('metrics', () => {
     await pressButton(/开始学习/);
     await gradeCard('认识');
     await pressButton('关闭');
-    await pressButton('完成');
+    await pressAfterDelay('完成');
 
     await pressTab('统计');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildBook, buildCard, buildWords } from '../../../dev/testing/builders';
 import { getSampleWord, readStoredState, startFakeTime } from '../../../dev/testing/device';
-import { pressButton } from '../../../dev/testing/renderApp';
+import { pressAfterDelay, pressButton } from '../../../dev/testing/renderApp';
 import { gradeCard, startStudy } from '../../../dev/testing/studySteps';
 import { selectCards } from '../../store/records/recordSelectors';
 
@@ -46,7 +46,7 @@ test('leaving early shows the Summary with the remaining count', async () => {
 test('the next group takes 50 cards of a backlog', async () => {
   await leaveBacklogAfterOneAnswer();
 
-  await pressButton('再来一组');
+  await pressAfterDelay('再来一组');
 
   expect(screen.getByText('0 / 50')).toBeOnTheScreen();
 });
@@ -65,7 +65,15 @@ test('undo restores the card that the last answer mastered', async () => {
 test('Home shows the new counts after the Summary', async () => {
   await answerOneOfTwoCorrectly();
 
-  await pressButton('完成');
+  await pressAfterDelay('完成');
 
   expect(screen.getByText('连续 1 天')).toBeOnTheScreen();
+});
+
+test('a double tap on the last grade does not close the Summary', async () => {
+  await answerOneOfTwoCorrectly();
+
+  await pressButton('完成');
+
+  expect(screen.getByText('正确率')).toBeOnTheScreen();
 });

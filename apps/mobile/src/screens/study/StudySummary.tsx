@@ -19,6 +19,7 @@ import { selectNowMs } from '../../store/clock/clockSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectDailyTask, selectNextReviewText } from '../../store/study/dailyTask';
 import type { RecordedAnswer } from '../../store/study/studyThunks';
+import { useTapGuard } from '../common/useTapGuard';
 import { WordLink } from '../common/WordLink';
 
 const GRADE_BADGES: Record<Grade, Omit<BadgeProps, 'label'>> = {
@@ -34,6 +35,7 @@ interface StudySummaryProps {
 
 export function StudySummary({ answers, onNextGroup }: StudySummaryProps): ReactElement {
   const navigation = useNavigation();
+  const guardTap = useTapGuard();
   const task = useAppSelector(selectDailyTask);
   const nextReviewText = useAppSelector(selectNextReviewText);
   const remainingCount = task.status === 'pending' ? task.dueCount + task.newCount : 0;
@@ -41,6 +43,8 @@ export function StudySummary({ answers, onNextGroup }: StudySummaryProps): React
   const answersByDueTime = [...answers].sort(
     (first, second) => Date.parse(first.card.dueAt) - Date.parse(second.card.dueAt),
   );
+
+  const closeSummary = (): void => guardTap(navigation.goBack);
 
   const header = (
     <View className="gap-5 pt-2">
@@ -69,8 +73,8 @@ export function StudySummary({ answers, onNextGroup }: StudySummaryProps): React
       />
       {remainingCount > 0 ? (
         <ScreenFooter>
-          <Button label="完成" variant="secondary" onPress={navigation.goBack} flex={1} />
-          <Button label="再来一组" onPress={onNextGroup} flex={2} />
+          <Button label="完成" variant="secondary" onPress={closeSummary} flex={1} />
+          <Button label="再来一组" onPress={() => guardTap(onNextGroup)} flex={2} />
         </ScreenFooter>
       ) : (
         <ScreenFooter>
@@ -78,11 +82,13 @@ export function StudySummary({ answers, onNextGroup }: StudySummaryProps): React
             <Button
               label="练习错词"
               variant="secondary"
-              onPress={() => navigation.dispatch(StackActions.replace('WrongWords'))}
+              onPress={() =>
+                guardTap(() => navigation.dispatch(StackActions.replace('WrongWords')))
+              }
               flex={1}
             />
           )}
-          <Button label="完成" onPress={navigation.goBack} flex={2} />
+          <Button label="完成" onPress={closeSummary} flex={2} />
         </ScreenFooter>
       )}
     </>
