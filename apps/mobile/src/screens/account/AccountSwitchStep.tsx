@@ -43,7 +43,7 @@ export function AccountSwitchStep({
       <ScreenBody>
         <View className="gap-1">
           <Typography role="heading" variant="display">
-            要切换账号吗？
+            切换账号？
           </Typography>
           <Typography color="secondary">需要先清除本机上原账号的记录</Typography>
         </View>
@@ -121,7 +121,7 @@ function UnsyncedChanges({ changes, draftCount }: UnsyncedChangesProps): ReactEl
       <Section title="将永久丢失">
         <RowGroup>
           <ChangeCountRows changes={changes} />
-          {draftCount > 0 && <MenuRow title="没交的试卷" value={`${draftCount} 份`} />}
+          {draftCount > 0 && <MenuRow title="未交的试卷" value={`${draftCount} 份`} />}
         </RowGroup>
       </Section>
     </>

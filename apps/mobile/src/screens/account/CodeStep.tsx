@@ -83,7 +83,7 @@ export function CodeStep({
           />
           {errorMessage === undefined ? (
             <Typography variant="caption" color="muted">
-              10 分钟内有效。没收到的话，看看垃圾邮件
+              10 分钟内有效，没收到请查看垃圾邮件
             </Typography>
           ) : (
             <FieldError message={errorMessage} />

@@ -27,8 +27,8 @@ export function DeleteAccountSheet({ isVisible, onClose }: SheetControlProps): R
     <DecisionSheet
       isVisible={isVisible}
       onClose={closeUnlessPending}
-      title="要删除账号吗？"
-      message="云端和本机的学习进度、我的单词、统计与成绩都会被永久删除，无法恢复。"
+      title="删除账号？"
+      message="云端和本机的学习进度、我的单词、统计与成绩都会被永久删除，无法恢复"
       confirmLabel={deletion.isError ? '重试' : '永久删除'}
       isDestructive
       isLoading={deletion.isPending}

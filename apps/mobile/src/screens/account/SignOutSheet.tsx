@@ -23,8 +23,8 @@ export function SignOutSheet(sheetProps: SheetControlProps): ReactElement {
   return (
     <DecisionSheet
       {...sheetProps}
-      title="要退出登录吗？"
-      message="学习记录会留在本机，只是不再同步。"
+      title="退出登录？"
+      message="学习记录会留在本机，只是不再同步"
       confirmLabel="退出"
       onConfirm={confirmSignOut}
     >

@@ -35,7 +35,7 @@ export function ActiveBookPanel({ bookId }: { bookId: string }): ReactElement {
           icon={Lock}
           tone="warning"
           title="当前词书需要会员"
-          message={`《${state.book.title}》的学习记录都还在，开通后就能接着学。`}
+          message={`《${state.book.title}》的学习记录都还在，开通后就能接着学`}
           action={{ label: '开通', onPress: () => navigation.navigate('Paywall', {}) }}
         />
       );
@@ -51,7 +51,7 @@ function UnlistedBookPanel(): ReactElement {
   if (error !== null) {
     return <DownloadNotice code={toRequestFailure(error).code} onRetry={refetch} />;
   }
-  return <Notice icon={BookX} title="当前词书已下架" message="学习记录会保留，换一本继续吧。" />;
+  return <Notice icon={BookX} title="当前词书已下架" message="学习记录会保留，换一本继续吧" />;
 }
 
 function DownloadNotice({ code, onRetry }: { code: string; onRetry: () => void }): ReactElement {

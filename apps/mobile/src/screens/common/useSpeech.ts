@@ -42,7 +42,7 @@ export function useSpeech(): JapaneseSpeech {
         action: { label: '去设置', onPress: () => speech.openVoiceSettings() },
       });
     } else if (outcome === 'failed') {
-      showSnackbar({ message: '朗读失败，请再试一次' });
+      showSnackbar({ message: '朗读失败，请重试' });
     }
   }
 

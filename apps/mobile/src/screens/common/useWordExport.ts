@@ -12,7 +12,7 @@ export function useWordExport(): (fileName: string, words: ExportedWord[]) => Pr
     try {
       await fileSharing.shareFile({ fileName, mimeType: 'text/csv', content });
     } catch {
-      showSnackbar({ message: '导出失败，请再试一次' });
+      showSnackbar({ message: '导出失败，请重试' });
     }
   };
 }

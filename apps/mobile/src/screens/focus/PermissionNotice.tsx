@@ -30,7 +30,7 @@ export function PermissionNotice({
         icon={AlarmClock}
         title="提醒可能延迟"
         message="需要“闹钟和提醒”权限"
-        action={{ label: '去允许', onPress: () => notifications.openSystemSettings('exactAlarms') }}
+        action={{ label: '去开启', onPress: () => notifications.openSystemSettings('exactAlarms') }}
       />
     );
   }

@@ -71,7 +71,7 @@ export function TimerButtons({ timer, onStart }: TimerButtonsProps): ReactElemen
       <DecisionSheet
         isVisible={timerToStop === timer}
         title="提前结束这次专注？"
-        message="已经专注的时间会计入统计，下次从第 1 轮开始。"
+        message="已经专注的时间会计入统计，下次从第 1 轮开始"
         confirmLabel="结束专注"
         onConfirm={() => dispatch(stopTimer())}
         onClose={() => setTimerToStop(null)}

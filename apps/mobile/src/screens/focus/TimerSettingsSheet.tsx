@@ -29,7 +29,7 @@ export function TimerSettingsSheet(sheetProps: SheetControlProps): ReactElement 
 
   return (
     <Sheet title="计时设置" {...sheetProps}>
-      {isRoundActive(timer) && <Typography color="secondary">修改从下一轮开始生效。</Typography>}
+      {isRoundActive(timer) && <Typography color="secondary">修改从下一轮开始生效</Typography>}
       <View className="gap-2 pb-2">
         {DURATION_FIELDS.map(({ field, label }) => {
           const controlProps = {

@@ -126,7 +126,7 @@ test('the notice disappears after permission is granted in the system settings',
 test('inexact alarms link to the alarm settings', async () => {
   const services = await startWithInexactAlarms();
 
-  await pressButton('去允许');
+  await pressButton('去开启');
 
   expect(services.notifications.openedSettingsPages).toEqual(['exactAlarms']);
 });

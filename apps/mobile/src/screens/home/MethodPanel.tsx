@@ -35,7 +35,7 @@ export function MethodPanel(): ReactElement {
       <View className="gap-1">
         <Typography variant="heading">在快要忘记时复习</Typography>
         <Typography variant="caption" color="muted">
-          每答对一次，间隔就拉长一些：从 5 分钟到 30 天。
+          每答对一次，间隔就拉长一些：从 5 分钟到 30 天
         </Typography>
       </View>
     </View>

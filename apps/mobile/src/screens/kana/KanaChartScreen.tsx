@@ -23,9 +23,9 @@ const GROUP_OPTIONS: Option<KanaGroup>[] = [
 ];
 
 const GROUP_DESCRIPTIONS: Record<KanaGroup, string> = {
-  basic: '横为行，竖为段。点一下假名就能听发音。',
-  voiced: '右上角加两点是浊音，加小圆圈是半浊音。',
-  contracted: '后一个假名要写小，两个假名合起来只读一拍。',
+  basic: '横为行，竖为段，点一下假名就能听发音',
+  voiced: '右上角加两点是浊音，加小圆圈是半浊音',
+  contracted: '后一个假名要写小，两个假名合起来只读一拍',
 };
 
 export function KanaChartScreen(): ReactElement {

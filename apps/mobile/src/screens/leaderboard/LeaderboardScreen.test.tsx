@@ -79,7 +79,7 @@ describe('the ranking', () => {
 
 describe("the learner's own rank", () => {
   test.each([
-    [{ 春: 40 }, '你还没有名次'],
+    [{ 春: 40 }, '还没有名次'],
     [{ 春: 40, 小叶: 41 }, '最高 41 分 · 暂列榜首'],
     [{ 春: 40, 夏: 30, 小叶: 12 }, '最高 12 分 · 再多 19 分就能反超'],
   ])('with the scores %j reads %s', async (scores, expectedText) => {

@@ -58,7 +58,7 @@ export function LeaderboardScreen(): ReactElement {
           <Ranking period={period} />
         </>
       ) : (
-        <LockedView title="排行榜需要会员" message="成绩都会保留，开通后即可查看名次。" />
+        <LockedView title="排行榜需要会员" message="成绩都会保留，开通后即可查看名次" />
       )}
     </Screen>
   );
@@ -116,7 +116,7 @@ function Ranking({ period }: { period: LeaderboardPeriod }): ReactElement {
       icon={Trophy}
       tone="warning"
       title={PERIOD_TEXTS[period].emptyTitle}
-      message="完成一次限时挑战，第一名就是你。"
+      message="完成一次限时挑战，第一名就是你"
       action={{ label: '去挑战', onPress: openChallenge }}
     />
   );

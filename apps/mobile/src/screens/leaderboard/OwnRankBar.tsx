@@ -20,7 +20,7 @@ export function OwnRankBar({ leaderboard, onChallenge }: OwnRankBarProps): React
     <View className="flex-row items-center gap-3 border-t border-border px-4 py-3">
       <View accessible className="flex-1">
         {ownEntry === null ? (
-          <Typography variant="title">你还没有名次</Typography>
+          <Typography variant="title">还没有名次</Typography>
         ) : (
           <Typography variant="title">
             我排第 <Emphasis>{formatCount(ownEntry.rank)}</Emphasis> 名

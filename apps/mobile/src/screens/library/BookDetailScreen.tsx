@@ -55,7 +55,7 @@ function BookContent({ state }: { state: BookState }): ReactElement {
         />
       )}
       {state.status === 'locked' && (
-        <LockedView title="这是会员词书" message="开通会员后就能学习，已有的记录都会保留。" />
+        <LockedView title="这是会员词书" message="记录都会保留，开通后即可学习" />
       )}
     </ScreenBody>
   );

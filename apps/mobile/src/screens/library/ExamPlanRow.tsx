@@ -77,7 +77,7 @@ export function ExamPlanRow({ bookId, onGoalChange }: ExamPlanRowProps): ReactEl
       >
         <ExamDatePicker today={work.today} value={draftDate} onChange={setDraftDate} />
         {draftDate === null ? (
-          <Typography color="secondary">选好日期，就能算出每天要学多少。</Typography>
+          <Typography color="secondary">选好日期，就能算出每天要学多少</Typography>
         ) : (
           <ExamForecast work={work} targetDate={draftDate} requiredGoal={requiredGoal} />
         )}

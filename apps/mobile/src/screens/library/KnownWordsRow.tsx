@@ -41,7 +41,7 @@ export function KnownWordsRow({ bookId, words }: KnownWordsProps): ReactElement 
       <Sheet title="跳过已会的词" isVisible={isVisible} onClose={() => setIsVisible(false)}>
         <KnownWordOptions bookId={bookId} words={words} />
         <Typography variant="caption" color="muted">
-          跳过的词不会作为新词出现，随时可以改回来。
+          跳过的词不会作为新词出现，随时可以改回来
         </Typography>
       </Sheet>
     </>

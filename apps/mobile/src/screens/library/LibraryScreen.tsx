@@ -60,7 +60,7 @@ function BookList({ category }: { category: BookCategory }): ReactElement {
         <StatusView
           icon={LibraryBig}
           title="这个分类还没有词书"
-          message="先看看其他分类吧。"
+          message="先看看其他分类吧"
           action={{ label: '刷新', onPress: refetch }}
         />
       </ScreenBody>

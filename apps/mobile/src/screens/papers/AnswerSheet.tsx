@@ -59,9 +59,7 @@ export function AnswerSheet({
         primaryAction: { label: getEndSectionLabel(isLastSection), onPress: onRequestEnd },
       };
     }
-    const message = isLastSection
-      ? '交卷后不能再修改答案。'
-      : '结束后不能返回，剩余时间也不会顺延。';
+    const message = isLastSection ? '交卷后不能再修改答案' : '结束后不能返回，剩余时间也不会顺延';
     if (unansweredCount === 0) {
       const secondaryAction = { ...resumeAction, label: '再检查一下' };
       return { title: '本科目已全部作答', message, secondaryAction, primaryAction: confirmAction };

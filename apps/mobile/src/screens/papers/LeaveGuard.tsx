@@ -20,8 +20,8 @@ export function LeaveGuard({ onLeave }: { onLeave: () => void }): ReactElement {
     <DecisionSheet
       isVisible={preventedAction !== null}
       onClose={() => setPreventedAction(null)}
-      title="离开后计时不会暂停"
-      message="答案已保存，时间用完前可以回来继续。"
+      title="暂时离开试卷？"
+      message="计时不会暂停。答案已保存，时间用完前可以回来继续。"
       cancelLabel="继续作答"
       confirmLabel="暂时离开"
       onConfirm={leaveScreen}

@@ -39,7 +39,7 @@ export function PaperResultScreen({
         <StatusView
           icon={FileX}
           title="找不到这次成绩"
-          message="它属于之前登录的账号。"
+          message="它属于之前登录的账号"
           action={{ label: '返回', onPress: navigation.goBack }}
         />
       </Screen>

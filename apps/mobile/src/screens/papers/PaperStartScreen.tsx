@@ -120,7 +120,7 @@ function StartActions({ paper, hasDraft, isRetake }: StartActionsProps): ReactEl
         isVisible={isDiscardVisible}
         onClose={() => setIsDiscardVisible(false)}
         title="放弃这次作答？"
-        message="已选的答案会被清除，不计入成绩。"
+        message="已选的答案会被清除，不计入成绩"
         confirmLabel="确认放弃"
         isDestructive
         onConfirm={discardDraft}

@@ -65,7 +65,7 @@ function PaperList({ level }: { level: JlptLevel | null }): ReactElement {
         <StatusView
           icon={FileText}
           title={level === null ? '还没有试卷' : `还没有 ${level} 试卷`}
-          message="新试卷发布后会出现在这里。"
+          message="新试卷发布后会出现在这里"
           action={{ label: '刷新', onPress: refetch }}
         />
       )}

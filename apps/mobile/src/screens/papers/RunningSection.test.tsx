@@ -125,5 +125,5 @@ test("Android's back button asks before it leaves a running section", async () =
     ),
   );
 
-  expect(screen.getByText('离开后计时不会暂停')).toBeOnTheScreen();
+  expect(screen.getByText('暂时离开试卷？')).toBeOnTheScreen();
 });

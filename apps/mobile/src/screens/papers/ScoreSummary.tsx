@@ -58,7 +58,7 @@ export function ScoreSummary({ paper, attempt, questions }: ScoreSummaryProps): 
         <Notice
           icon={Info}
           title="试卷内容有更新"
-          message="总分是交卷时的成绩，下面的得分和解析以最新内容为准。"
+          message="总分是交卷时的成绩，下面的得分和解析以最新内容为准"
         />
       )}
       <MetricPanel>

@@ -52,7 +52,7 @@ function UnavailableStatus({ paperId, state }: UnavailablePaperProps): ReactElem
     return <SignedOutView />;
   }
   if (state.status === 'locked') {
-    return <LockedView title="这是会员试卷" message="记录都已保留，开通后即可继续。" />;
+    return <LockedView title="这是会员试卷" message="记录都会保留，开通后即可继续" />;
   }
   if (state.code === 'not_found') {
     const action = { label: '知道了', onPress: dismissPaper };
@@ -60,7 +60,7 @@ function UnavailableStatus({ paperId, state }: UnavailablePaperProps): ReactElem
       <StatusView
         icon={FileX}
         title="这份试卷已下架"
-        message="可以在试卷列表里换一份来做。"
+        message="可以在试卷列表里换一份来做"
         action={action}
       />
     );

@@ -173,7 +173,7 @@ describe('in the store', () => {
 
     await pressAndWait(BUY_LABEL);
 
-    expect(screen.getByText('还没有扣款，请检查网络后重试。')).toBeOnTheScreen();
+    expect(screen.getByText('还没有扣款，请检查网络后重试')).toBeOnTheScreen();
     expect(await services.billing.getEntitlement()).toBeNull();
   });
 });
@@ -186,7 +186,7 @@ test("a member whose clock is past the expiry is asked to check the phone's date
 
   await pressAndWait(BUY_LABEL);
 
-  expect(screen.getByText('如果仍未解锁，请检查手机的日期。')).toBeOnTheScreen();
+  expect(screen.getByText('如果仍未解锁，请检查手机的日期')).toBeOnTheScreen();
 });
 
 describe('a signed-out learner', () => {

@@ -41,7 +41,7 @@ export function PlanPicker({ state, isDisabled }: PlanPickerProps): ReactElement
           icon={CircleAlert}
           tone="danger"
           title="价格加载失败"
-          message="连不上应用商店，请检查网络后重试。"
+          message="连不上应用商店，请检查网络后重试"
         />
       );
     case 'ready':

@@ -26,7 +26,7 @@ export const PURCHASE_NOTICES = {
     icon: ReceiptText,
     tone: 'primary',
     title: '已收到购买凭证',
-    message: '验证通常只要几秒，离开也不影响。',
+    message: '验证通常只要几秒，离开也不影响',
   },
   succeeded: { icon: CircleCheck, tone: 'primary', title: '会员已生效' },
   // The Paywall closes for a member, so this shows only when the device's clock is past the expiry.
@@ -34,13 +34,13 @@ export const PURCHASE_NOTICES = {
     icon: CircleCheck,
     tone: 'primary',
     title: '这个账号已经是会员',
-    message: '如果仍未解锁，请检查手机的日期。',
+    message: '如果仍未解锁，请检查手机的日期',
   },
   approvalPending: {
     icon: Hourglass,
     tone: 'warning',
     title: '等待应用商店确认付款',
-    message: '确认后会自动开通，不用重复购买。',
+    message: '确认后会自动开通，不用重复购买',
   },
   uploadFailed: {
     icon: CloudUpload,
@@ -52,29 +52,29 @@ export const PURCHASE_NOTICES = {
     icon: Hourglass,
     tone: 'warning',
     title: '验证比平时慢',
-    message: '完成后会自动开通，可以先去学习。',
+    message: '完成后会自动开通，可以先去学习',
   },
-  cancelled: { icon: Info, title: '已取消购买', message: '没有产生任何费用。' },
+  cancelled: { icon: Info, title: '已取消购买', message: '没有产生任何费用' },
   nothingToRestore: {
     icon: Info,
     title: '没有可恢复的购买',
-    message: '请在应用商店登录购买时的账号。',
+    message: '请在应用商店登录购买时的账号',
   },
   subscriptionExpired: {
     icon: Info,
     title: '之前的订阅已到期',
-    message: '重新开通后就能接着用。',
+    message: '重新开通后就能接着用',
   },
   storeUnavailable: {
     icon: Store,
     title: '应用商店暂不可用',
-    message: '现在无法购买，免费内容不受影响。',
+    message: '现在无法购买，免费内容不受影响',
   },
   serverUnreachable: {
     icon: CloudOff,
     tone: 'danger',
     title: '暂时连不上服务器',
-    message: '还没有扣款，请检查网络后重试。',
+    message: '还没有扣款，请检查网络后重试',
   },
   purchaseFailed: {
     icon: CircleAlert,
@@ -86,7 +86,7 @@ export const PURCHASE_NOTICES = {
     icon: CircleAlert,
     tone: 'danger',
     title: '没能恢复购买',
-    message: '连不上应用商店，请稍后重试。',
+    message: '连不上应用商店，请稍后重试',
   },
   rejected: {
     icon: CircleAlert,
@@ -98,6 +98,6 @@ export const PURCHASE_NOTICES = {
     icon: CircleAlert,
     tone: 'danger',
     title: '这笔购买已绑定其他账号',
-    message: '请改用购买时的邮箱登录。',
+    message: '请改用购买时的邮箱登录',
   },
 } satisfies Record<PurchaseStatus, ComponentProps<typeof Notice> | null>;

@@ -28,7 +28,7 @@ export function CorrectedWordsNotice({
       icon={ListChecks}
       tone="primary"
       title={`答对了 ${listedWords.length} 个错词`}
-      message="记牢了就移出错词本"
+      message="记牢了就可以移除"
       action={{ label: '移除', onPress: () => removeWords(listedWords) }}
     />
   );

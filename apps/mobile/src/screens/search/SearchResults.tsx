@@ -61,21 +61,21 @@ function EmptyResults({ hasQuery, indexedCount }: EmptyResultsProps): ReactEleme
       <StatusView
         icon={LibraryBig}
         title="还没有可以搜索的单词"
-        message="打开一本词书，就能搜索里面的词。"
+        message="打开一本词书，就能搜索里面的词"
         action={{ label: '去词库', onPress: openLibrary }}
       />
     );
   }
   if (!hasQuery) {
     const title = `在 ${formatCount(indexedCount)} 个词中搜索`;
-    return <StatusView icon={Search} title={title} message="用简体字也能找到，比如“图书馆”。" />;
+    return <StatusView icon={Search} title={title} message="用简体字也能找到，比如“图书馆”" />;
   }
   return (
     <StatusView
       action={{ label: '添加到我的单词', onPress: () => navigation.navigate('CustomWordForm', {}) }}
       icon={SearchX}
       title="没有找到这个词"
-      message="只搜索已下载的词书和我的单词。"
+      message="只搜索已下载的词书和我的单词"
     />
   );
 }

@@ -43,7 +43,7 @@ export function AboutScreen(): ReactElement {
             <MenuRow
               icon={Trophy}
               title="挑战排行榜"
-              description="其他人只能看到你的昵称和最高分。"
+              description="其他人只能看到你的昵称和最高分。邮箱不会公开。"
             />
             <MenuRow
               icon={Bug}

@@ -29,7 +29,7 @@ export function ContentCredits(): ReactElement {
   if (catalog.length === 0) {
     return (
       <RowGroup>
-        <MenuRow title="还没有词书" description="词书发布后会在这里注明来源。" />
+        <MenuRow title="还没有词书" description="词书发布后会在这里注明来源" />
       </RowGroup>
     );
   }

@@ -68,7 +68,7 @@ export function SpeechRateRow(): ReactElement {
           action={{ label: '去设置', onPress: () => speech.openVoiceSettings() }}
         />
       )}
-      {outcome === 'failed' && <Notice icon={VolumeX} tone="danger" title="朗读失败，请再试一次" />}
+      {outcome === 'failed' && <Notice icon={VolumeX} tone="danger" title="朗读失败，请重试" />}
     </SheetRow>
   );
 }

@@ -43,7 +43,7 @@ class RenderErrorCatcher extends Component<RenderErrorCatcherProps, { hasError: 
             icon={TriangleAlert}
             tone="warning"
             title="页面出了点问题"
-            message="学习记录都已保存，回到首页就能继续。"
+            message="学习记录都已保存，回到首页就能继续"
           />
         </ScreenBody>
         <ScreenFooter>

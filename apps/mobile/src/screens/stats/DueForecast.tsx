@@ -23,7 +23,7 @@ export function DueForecast(): ReactElement {
       title={`未来 ${days.length} 天复习`}
       trailing={
         <Typography variant="caption" color="muted">
-          {totalCount === 0 ? '没有到期的单词' : `共 ${formatCount(totalCount)} 个`}
+          {totalCount === 0 ? '没有要复习的词' : `共 ${formatCount(totalCount)} 个`}
         </Typography>
       }
     >

@@ -81,6 +81,6 @@ describe('forecast', () => {
   test('the cards of a locked book are not due', async () => {
     await openStats({ ...setup, books: [buildBook(words, { premium: true })] });
 
-    expect(screen.getByText('没有到期的单词')).toBeOnTheScreen();
+    expect(screen.getByText('没有要复习的词')).toBeOnTheScreen();
   });
 });

@@ -47,7 +47,7 @@ export function CustomWordFormScreen({
   });
   const { discardSheet, commitAndLeave } = useDiscardGuard(
     form.formState.isDirty,
-    '刚才填写的内容还没有保存。',
+    '刚才填写的内容还没有保存',
   );
   const addedText = addedCount > 0 ? `已添加 ${addedCount} 个` : undefined;
   useAnnouncement(addedText);

@@ -59,5 +59,5 @@ test('a failed export shows a message', async () => {
 
   await pressButton('导出');
 
-  expect(screen.getByText('导出失败，请再试一次')).toBeOnTheScreen();
+  expect(screen.getByText('导出失败，请重试')).toBeOnTheScreen();
 });

@@ -47,7 +47,7 @@ export function CustomWordsScreen(): ReactElement {
           <StatusView
             icon={NotebookPen}
             title="还没有自己的单词"
-            message={'把课上、剧里遇到的生词记下来，\n它们会和词书一起安排复习。'}
+            message={'把课上、剧里遇到的生词记下来，\n它们会和词书一起安排复习'}
           />
         </ScreenBody>
       ) : (
@@ -85,7 +85,7 @@ function ProgressHeader({ wordCount }: { wordCount: number }): ReactElement {
         <Metric label="学习中" value={formatCount(learningCount)} />
         <Metric label="已掌握" value={formatCount(masteredCount)} />
       </MetricPanel>
-      <Section title={`共 ${formatCount(wordCount)} 词 · 最近添加的在前`} />
+      <Section title={`共 ${formatCount(wordCount)} 个词 · 最近添加的在前`} />
     </View>
   );
 }

@@ -31,7 +31,7 @@ export function DeleteWordButton({ word, onDelete }: DeleteWordButtonProps): Rea
       <DecisionSheet
         isVisible={isVisible}
         title="删除这个单词？"
-        message={`「${getHeadword(word)}」和它的复习进度都会删除，无法恢复。`}
+        message={`「${getHeadword(word)}」和它的复习进度都会删除，无法恢复`}
         confirmLabel="删除"
         isDestructive
         onConfirm={confirmDeletion}

@@ -95,5 +95,5 @@ test('closing asks before it discards the text', async () => {
 
   await pressButton('关闭');
 
-  expect(screen.getByText('粘贴的单词还没有导入。')).toBeOnTheScreen();
+  expect(screen.getByText('粘贴的单词还没有导入')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ export function ImportWordsScreen(): ReactElement {
   const [table, setTable] = useState<WordTable | null>(null);
   const { discardSheet, commitAndLeave } = useDiscardGuard(
     text.trim() !== '',
-    '粘贴的单词还没有导入。',
+    '粘贴的单词还没有导入',
   );
 
   function importWords(contents: WordContent[]): void {

@@ -43,7 +43,7 @@ export function WordDetailScreen({ route }: StaticScreenProps<{ wordId: string }
           <StatusView
             icon={BookX}
             title="这个词现在看不了"
-            message="它已被删除，或者所在的词书需要会员。"
+            message="它已被删除，或者所在的词书需要会员"
             action={{ label: '回到上一页', onPress: navigation.goBack }}
           />
         ) : (
