@@ -1,15 +1,7 @@
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { DeviceSetup } from './device';
-import { advanceTime, launchApp, pressButton, typeText } from './renderApp';
+import { launchApp, pressAndWait, pressButton, typeText, waitForDelivery } from './renderApp';
 import { createSignedInDevice, EMAIL } from './syncSteps';
-
-/** React Query reports each change of a mutation from a timer. */
-const MUTATION_DELAY_MS = 10;
-
-export async function pressSubmitButton(name: string): Promise<void> {
-  await pressButton(name);
-  await advanceTime(MUTATION_DELAY_MS);
-}
 
 /** Launches the app and opens the SignIn screen from Settings. */
 export async function openSignIn(services: FakeServices): Promise<FakeServices> {
@@ -28,12 +20,12 @@ export async function openSignedInSettings(setup: DeviceSetup = {}): Promise<Fak
 
 export async function submitEmail(email = EMAIL): Promise<void> {
   await typeText('邮箱', email);
-  await pressSubmitButton('获取验证码');
+  await pressAndWait('获取验证码');
 }
 
 export async function submitCode(code: string): Promise<void> {
   await typeText('验证码', code);
-  await advanceTime(MUTATION_DELAY_MS);
+  await waitForDelivery();
 }
 
 /** Starts on the SignIn screen. */

@@ -3,11 +3,18 @@ import type { PaperDraft } from '../../src/domain/paperDraft';
 import { draftSaved } from '../../src/store/papers/papersSlice';
 import { entitlementReceived } from '../../src/store/premium/premiumSlice';
 import type { FakeServices } from '../fakes/createFakeServices';
-import { completeSignIn, pressSubmitButton } from './accountSteps';
+import { completeSignIn } from './accountSteps';
 import type { DeviceSetup } from './device';
 import { buildPaper } from './paperBuilders';
-import { returnToForeground, waitForDelivery } from './premiumSteps';
-import { launchApp, pressAfterDelay, pressButton, pressControl } from './renderApp';
+import { returnToForeground } from './premiumSteps';
+import {
+  launchApp,
+  pressAfterDelay,
+  pressAndWait,
+  pressButton,
+  pressControl,
+  waitForDelivery,
+} from './renderApp';
 import { createSignedInDevice, EMAIL } from './syncSteps';
 
 interface MemberSetup extends DeviceSetup {
@@ -56,6 +63,11 @@ export function chooseOption(option: string): Promise<void> {
   return pressControl('radio', option);
 }
 
+export async function leaveSection(): Promise<void> {
+  await pressButton('关闭');
+  await pressButton('暂时离开');
+}
+
 /** Ends the running section through the answer sheet; in the last section, this submits. */
 export async function confirmSectionEnd(): Promise<void> {
   await pressButton('答题卡');
@@ -85,6 +97,6 @@ export async function requestAccountSwitch(services: FakeServices): Promise<void
 
 export async function switchAccount(services: FakeServices): Promise<void> {
   await requestAccountSwitch(services);
-  await pressSubmitButton('清除并登录');
+  await pressAndWait('清除并登录');
   await waitForDelivery();
 }

@@ -2,18 +2,11 @@ import { act } from '@testing-library/react-native';
 
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { DeviceSetup } from './device';
-import { advanceTime, launchApp, pressButton, pressTab, suspendApp } from './renderApp';
+import { launchApp, pressAndWait, pressTab, suspendApp, waitForDelivery } from './renderApp';
 import { createSignedInDevice, EMAIL } from './syncSteps';
 
 export const BUY_LABEL = '购买 · ¥98 / 年';
 export const UNLOCKED_BOOK_TEXT = '设为当前词书';
-
-/** React Query and the in-memory WebSocket each deliver their results from a timer. */
-const DELIVERY_DELAY_MS = 50;
-
-export function waitForDelivery(): Promise<void> {
-  return advanceTime(DELIVERY_DELAY_MS);
-}
 
 export async function launchSignedIn(setup?: DeviceSetup): Promise<FakeServices> {
   return launchApp((await createSignedInDevice(setup)).services);
@@ -29,11 +22,6 @@ export async function launchWithMembership(
   await launchApp(services);
   await waitForDelivery();
   return services;
-}
-
-export async function pressAndWait(buttonName: string | RegExp): Promise<void> {
-  await pressButton(buttonName);
-  await waitForDelivery();
 }
 
 /** Starts on any tab. Without a membership, it ends on the Paywall. */

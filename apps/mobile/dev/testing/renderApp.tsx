@@ -1,12 +1,20 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { App } from '../../src/App';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createDevice, type DeviceSetup } from './device';
 
+/** React Query and the in-memory WebSocket each deliver their results from a timer. */
+const DELIVERY_DELAY_MS = 50;
+
 /** Runs the timers and promises of `durationMs`, and renders their result. */
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function waitForDelivery(): Promise<void> {
+  return advanceTime(DELIVERY_DELAY_MS);
 }
 
 /** Launches the whole app on what `services` has stored. Needs `startFakeTime`. */
@@ -51,6 +59,11 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+export async function pressAndWait(name: string | RegExp): Promise<void> {
+  await pressButton(name);
+  await waitForDelivery();
+}
+
 /** Waits one second first, which is longer than every guard against double taps. */
 export async function pressAfterDelay(name: string | RegExp): Promise<void> {
   await advanceTime(1000);
@@ -64,4 +77,16 @@ export function pressTab(name: string | RegExp): Promise<void> {
 export async function typeText(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(0);
+}
+
+/** Call before the launch. Returns the function that presses Android's back button. */
+export function spyOnBackButton(): () => Promise<void> {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  return async () => {
+    await act(async () =>
+      addListener.mock.calls.some(([, handleBack]) =>
+        handleBack({ type: 'hardwareBackPress', timeStamp: 0 }),
+      ),
+    );
+  };
 }

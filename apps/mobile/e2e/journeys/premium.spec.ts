@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { signInByEmail } from '../support/accountSteps';
+import { completeSignIn, signInByEmail } from '../support/accountSteps';
 import { API_URL } from '../support/addresses';
 import { test } from '../support/journeyTest';
-import { createEmailAddress, readLoginCode } from '../support/mail';
+import { createEmailAddress } from '../support/mail';
 
 /** Covers the upload, the Celery job, the notification and the download of the paper. */
 const UNLOCK_TIMEOUT_MS = 90_000;
@@ -23,9 +23,7 @@ test('acceptance 9: a paper opens the Paywall, and buying opens the paper', asyn
   await expect(page.getByRole('heading', { name: '开通言叶会员' })).toBeVisible();
 
   await pressBuy(page);
-  await page.getByRole('textbox', { name: '邮箱' }).fill(email);
-  await page.getByRole('button', { name: '获取验证码' }).click();
-  await page.getByRole('textbox', { name: '验证码' }).fill(await readLoginCode(email));
+  await completeSignIn(page, email);
   await page.getByRole('button', { name: '开始作答' }).click({ timeout: UNLOCK_TIMEOUT_MS });
 
   await expect(page.getByRole('button', { name: '答题卡' })).toBeVisible();

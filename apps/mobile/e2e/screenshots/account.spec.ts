@@ -2,13 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { buildCard, buildCustomWord } from '../../dev/testing/builders';
 import { signedOut } from '../../src/store/account/accountSlice';
+import { pressButtons } from '../support/pressButtons';
 import { getBookWords, NOW_MS, test } from '../support/screenshotTest';
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).click();
-  }
-}
 
 async function submitEmail(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: '邮箱' }).fill(email);

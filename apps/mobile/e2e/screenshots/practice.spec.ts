@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 
 import type { Card, Word } from '../../src/api/generated/types.gen';
@@ -8,7 +6,7 @@ import { createCard, scheduleCard } from '../../src/domain/scheduler';
 import { isSpellable } from '../../src/domain/spelling';
 import { getGloss, getHeadword, getPromptText } from '../../src/domain/studyWord';
 import { DAY_MS, toTimestamp } from '../../src/domain/time';
-import { applyVariant } from '../support/captureScreen';
+import { applyVariant, saveScreenshot } from '../support/captureScreen';
 import { getBookWords, NOW_MS, test } from '../support/screenshotTest';
 
 /** What a keyboard with its candidate bar leaves of a 320 × 568 screen. */
@@ -42,7 +40,7 @@ function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Waits out the guard against double taps. */
+/** Waits until the guard against double taps has expired. */
 async function pressButton(page: Page, name: string): Promise<void> {
   await getButton(page, name).waitFor();
   await page.waitForTimeout(300);
@@ -75,10 +73,6 @@ async function answerChallenge(page: Page, words: Word[]): Promise<void> {
     await page.getByRole('heading', { name: getPromptText(word) }).waitFor();
     await pressButton(page, getChoiceText(word));
   }
-}
-
-async function saveScreenshot(page: Page, fileName: string): Promise<void> {
-  await page.screenshot({ path: path.join(__dirname, '../../../../screenshots', fileName) });
 }
 
 async function captureWithKeyboard(page: Page, cdp: CDPSession, name: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { pressButtons } from '../support/pressButtons';
 import { test } from '../support/screenshotTest';
 
 const WORD_LIST = `推し，おし，最支持的偶像或角色；本命
@@ -19,10 +20,6 @@ const SPREADSHEET = `第 12 课生词
 5\tコーヒー\t\t名词\t咖啡
 6\t約束\tやくそく\t名词\t约定`;
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function fillField(page: Page, name: string, text: string): Promise<void> {
   return page.getByRole('textbox', { name }).fill(text);
 }
@@ -30,70 +27,70 @@ function fillField(page: Page, name: string, text: string): Promise<void> {
 async function openCustomWords(page: Page): Promise<void> {
   // For an empty input, axe reads the colour of Tailwind's reset instead of the painted one.
   await page.addStyleTag({ content: '#root :placeholder-shown { color: var(--color-muted) }' });
-  await pressButton(page, '我的单词');
+  await pressButtons(page, '我的单词');
 }
 
 async function previewText(page: Page, text: string): Promise<void> {
   await fillField(page, '粘贴单词', text);
-  await pressButton(page, '预览');
+  await pressButtons(page, '预览');
 }
 
 test('custom word form', async ({ page, openApp, captureScreen }) => {
   await openApp();
   await openCustomWords(page);
   await captureScreen('words-empty');
-  await pressButton(page, '添加单词');
+  await pressButtons(page, '添加单词');
   await captureScreen('words-form');
   await fillField(page, '假名', 'sakura');
-  await pressButton(page, '保存');
+  await pressButtons(page, '保存');
   await captureScreen('words-form-errors');
-  await pressButton(page, '转换为 さくら');
+  await pressButtons(page, '转换为 さくら');
   await fillField(page, '释义', '樱花');
-  await pressButton(page, '返回');
+  await pressButtons(page, '返回');
   await captureScreen('words-form-discard');
-  await pressButton(page, '继续编辑');
-  await pressButton(page, '保存并继续');
+  await pressButtons(page, '继续编辑');
+  await pressButtons(page, '保存并继续');
   await captureScreen('words-form-continued');
 });
 
 test('custom word list', async ({ page, openApp, captureScreen }) => {
   await openApp({ settings: { activeBookId: 'jlpt-n5' } });
   await openCustomWords(page);
-  await pressButton(page, '批量导入');
+  await pressButtons(page, '批量导入');
   await previewText(page, WORD_LIST);
   await captureScreen('import-no-header');
-  await pressButton(page, '导入 7 个单词');
+  await pressButtons(page, '导入 7 个单词');
   await captureScreen('import-done');
   await page.getByText('已导入').waitFor({ state: 'hidden' });
-  await pressButton(page, '返回');
-  await pressButton(page, /开始学习/);
+  await pressButtons(page, '返回');
+  await pressButtons(page, /开始学习/);
   for (const label of [/^认识/, /^模糊/, /^认识/]) {
     await page.getByRole('button', { name: label }).click({ delay: 300 });
   }
-  await pressButton(page, '关闭');
-  await pressButton(page, '关闭');
-  await pressButton(page, /我的单词/);
+  await pressButtons(page, '关闭');
+  await pressButtons(page, '关闭');
+  await pressButtons(page, /我的单词/);
   await captureScreen('words-list');
-  await pressButton(page, /木漏れ日/);
-  await pressButton(page, '编辑');
+  await pressButtons(page, /木漏れ日/);
+  await pressButtons(page, '编辑');
   await captureScreen('words-edit');
-  await pressButton(page, '删除单词');
+  await pressButtons(page, '删除单词');
   await captureScreen('words-delete');
 });
 
 test('import', async ({ page, openApp, captureScreen }) => {
   await openApp();
   await openCustomWords(page);
-  await pressButton(page, '批量导入');
+  await pressButtons(page, '批量导入');
   await captureScreen('import-paste');
   await previewText(page, '桜，さくら，樱花\n約束，やくそく，"约定\n経験，けいけん，经验');
   await captureScreen('import-error');
   await previewText(page, SPREADSHEET);
   await captureScreen('import-preview');
-  await pressButton(page, /^笔记/);
+  await pressButtons(page, /^笔记/);
   await captureScreen('import-columns');
-  await pressButton(page, '收起');
-  await pressButton(page, '返回修改');
+  await pressButtons(page, '收起');
+  await pressButtons(page, '返回修改');
   await previewText(page, '約束，约定\n経験，经验');
   await captureScreen('import-none-valid');
 });

@@ -58,12 +58,16 @@ async function findViolations(axe: AxeBuilder): Promise<string[]> {
   );
 }
 
+export async function saveScreenshot(page: Page, fileName: string): Promise<void> {
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+}
+
 /** Writes `<name>.<variant>.png` for each variant. A violation fails the test when it ends. */
 export async function captureVariants(page: Page, cdp: CDPSession, name: string): Promise<void> {
   async function captureVariant(variantName: VariantName): Promise<void> {
     await applyVariant(page, cdp, variantName);
     await waitUntilSettled(page);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`) });
+    await saveScreenshot(page, `${name}.${variantName}.png`);
   }
 
   await captureVariant('light');

@@ -35,8 +35,6 @@ export function findLongestWord(field: 'kanji' | 'kana' | 'meaningZh' | 'example
 }
 
 interface OpenOptions extends StoredState {
-  /** The time at which the clock starts; `NOW_MS` by default. */
-  nowMs?: number;
   /** Runs in the page, so without closures, after the state is stored and before the app starts. */
   setUp?: (device: ScreenshotDevice) => unknown;
 }
@@ -52,8 +50,8 @@ interface OpenedApp {
 
 interface Fixtures {
   cdp: CDPSession;
-  /** Push a pattern for each console error or warning that the test provokes on purpose. */
-  allowedConsoleMessages: RegExp[];
+  /** Fails the test on a console error or warning. */
+  consoleCheck: void;
   openApp(options?: OpenOptions): Promise<OpenedApp>;
   captureScreen(name: string): Promise<void>;
 }
@@ -61,9 +59,8 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   cdp: async ({ context, page }, provide) => provide(await context.newCDPSession(page)),
 
-  allowedConsoleMessages: [
+  consoleCheck: [
     async ({ page }, provide) => {
-      const patterns = [...LIBRARY_WARNINGS];
       const messages: string[] = [];
       page.on('pageerror', (error) => messages.push(error.stack ?? error.message));
       page.on('console', (message) => {
@@ -71,15 +68,17 @@ export const test = base.extend<Fixtures>({
           messages.push(message.text());
         }
       });
-      await provide(patterns);
-      const unexpected = messages.filter((text) => !patterns.some((pattern) => pattern.test(text)));
+      await provide();
+      const unexpected = messages.filter(
+        (text) => !LIBRARY_WARNINGS.some((pattern) => pattern.test(text)),
+      );
       expect(unexpected, 'console errors and warnings').toEqual([]);
     },
     { auto: true },
   ],
 
   openApp: ({ page, cdp }, provide) =>
-    provide(async ({ nowMs = NOW_MS, setUp, ...state } = {}) => {
+    provide(async ({ setUp, ...state } = {}) => {
       await applyVariant(page, cdp, 'light');
       await page.goto('/?screenshots');
       // Playwright transfers one string much faster than thousands of objects.
@@ -87,7 +86,7 @@ export const test = base.extend<Fixtures>({
         (json) => window.createScreenshotDevice(JSON.parse(json)),
         JSON.stringify(content),
       );
-      await handle.evaluate((device, timeMs) => device.setTime(timeMs), nowMs);
+      await handle.evaluate((device, timeMs) => device.setTime(timeMs), NOW_MS);
       await handle.evaluate(
         (device, json) => device.storeState(JSON.parse(json)),
         JSON.stringify(state),

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSignedInSettings, pressSubmitButton } from '../../../dev/testing/accountSteps';
+import { openSignedInSettings } from '../../../dev/testing/accountSteps';
 import { buildCard } from '../../../dev/testing/builders';
 import { getSampleWord, readStoredState, startFakeTime } from '../../../dev/testing/device';
-import { advanceTime, pressButton, typeText } from '../../../dev/testing/renderApp';
+import { advanceTime, pressAndWait, pressButton, typeText } from '../../../dev/testing/renderApp';
 import { EMAIL } from '../../../dev/testing/syncSteps';
 import { refreshTokens } from '../../api/account';
 import { createApiClient } from '../../api/client';
@@ -25,7 +25,7 @@ test('acceptance 12: deleting the account rejects the old tokens and empties the
   const services = await openAccountSheet('删除账号');
   const { refreshToken } = services.tokenStorage.tokens!;
 
-  await pressSubmitButton('永久删除');
+  await pressAndWait('永久删除');
 
   expect(screen.getByRole('button', { name: /选择一本词书/ })).toBeOnTheScreen();
   expect(selectCards(await readStoredState(services))).toEqual([]);
@@ -38,7 +38,7 @@ test('a failed deletion is shown and clears nothing', async () => {
   const services = await openAccountSheet('删除账号');
   services.inMemoryServer.setFaults({ errorStatus: 500 });
 
-  await pressSubmitButton('永久删除');
+  await pressAndWait('永久删除');
 
   expect(screen.getByText('删除没有完成，记录仍在本机')).toBeOnTheScreen();
   expect(selectCards(await readStoredState(services))).toHaveLength(1);
@@ -47,10 +47,10 @@ test('a failed deletion is shown and clears nothing', async () => {
 test('a failed deletion can be retried', async () => {
   const services = await openAccountSheet('删除账号');
   services.inMemoryServer.setFaults({ errorStatus: 500 });
-  await pressSubmitButton('永久删除');
+  await pressAndWait('永久删除');
   services.inMemoryServer.setFaults({});
 
-  await pressSubmitButton('重试');
+  await pressAndWait('重试');
 
   expect(screen.getByText('账号已删除')).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ test('a deletion whose response is lost still returns to the empty Home', async 
   const services = await openAccountSheet('删除账号');
   services.inMemoryServer.setFaults({ dropsResponses: true, pathPattern: /account/ });
 
-  await pressSubmitButton('永久删除');
+  await pressAndWait('永久删除');
 
   expect(screen.getByRole('button', { name: /选择一本词书/ })).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test('a deletion with an expired session asks for a sign-in and clears nothing',
   const services = await openAccountSheet('删除账号');
   services.inMemoryServer.setFaults({ errorStatus: 401 });
 
-  await pressSubmitButton('永久删除');
+  await pressAndWait('永久删除');
   await advanceTime(1000);
 
   expect(screen.getByText('登录已过期')).toBeOnTheScreen();

@@ -4,13 +4,12 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import {
   completeSignIn,
   openSignIn,
-  pressSubmitButton,
   submitCode,
   submitEmail,
 } from '../../../dev/testing/accountSteps';
 import { buildCard } from '../../../dev/testing/builders';
 import { getSampleWord, readStoredState, startFakeTime } from '../../../dev/testing/device';
-import { advanceTime, pressButton, typeText } from '../../../dev/testing/renderApp';
+import { advanceTime, pressAndWait, pressButton, typeText } from '../../../dev/testing/renderApp';
 import { answerWord, createSyncedDevices, EMAIL } from '../../../dev/testing/syncSteps';
 import { MINUTE_MS } from '../../domain/time';
 import { selectUser } from '../../store/account/accountSlice';
@@ -63,7 +62,7 @@ test('a throttled request shows the remaining time', async () => {
   await pressButton('更换邮箱');
   await advanceTime(15_000);
 
-  await pressSubmitButton('获取验证码');
+  await pressAndWait('获取验证码');
 
   expect(screen.getByText('操作太频繁，请 45 秒后再试')).toBeOnTheScreen();
 });
@@ -71,7 +70,7 @@ test('a throttled request shows the remaining time', async () => {
 test('the code from an earlier request can be entered after a throttled one', async () => {
   const { code } = await openCodeStep();
   await pressButton('更换邮箱');
-  await pressSubmitButton('获取验证码');
+  await pressAndWait('获取验证码');
 
   await pressButton('输入已收到的验证码');
   await submitCode(code);
@@ -93,12 +92,19 @@ test('a pasted message that contains the code signs in', async () => {
   expect(getAccountRow()).toBeOnTheScreen();
 });
 
-test('a wrong code shows an error and clears the input', async () => {
+test('a wrong code shows an error', async () => {
   await openCodeStep();
 
   await submitCode('000000');
 
   expect(screen.getByText('验证码不正确，请重新输入')).toBeOnTheScreen();
+});
+
+test('a wrong code clears the input', async () => {
+  await openCodeStep();
+
+  await submitCode('000000');
+
   expect(screen.getByLabelText('验证码')).toHaveDisplayValue('');
 });
 
@@ -117,7 +123,7 @@ test('after a network failure one tap retries the same code', async () => {
   await submitCode(code);
   services.inMemoryServer.setOnline(true);
 
-  await pressSubmitButton('登录');
+  await pressAndWait('登录');
 
   expect(getAccountRow()).toBeOnTheScreen();
 });
@@ -134,7 +140,7 @@ test('resending after the countdown mails a new code and restarts the countdown'
   const { services, code } = await openCodeStep();
   await advanceTime(60_500);
 
-  await pressSubmitButton('重新发送');
+  await pressAndWait('重新发送');
 
   expect(services.inMemoryServer.getLoginCode(EMAIL)).not.toBe(code);
   expect(screen.getByText('60 秒后可重发')).toBeOnTheScreen();
@@ -144,7 +150,7 @@ test('a slow resend does not interrupt the entry of another email', async () => 
   const { services } = await openCodeStep();
   await advanceTime(60_500);
   services.inMemoryServer.setFaults({ latencyMs: 3000 });
-  await pressSubmitButton('重新发送');
+  await pressAndWait('重新发送');
   await pressButton('更换邮箱');
   await typeText('邮箱', 'other@kotoha.test');
 
@@ -197,7 +203,7 @@ describe('protocol 12: signing in to a different account', () => {
     const { services } = await createSignedOutDevice();
     await completeSignIn(await openSignIn(services), OTHER_EMAIL);
 
-    await pressSubmitButton('清除并登录');
+    await pressAndWait('清除并登录');
 
     expect(getAccountRow(OTHER_EMAIL)).toBeOnTheScreen();
     expect(selectCards(await readStoredState(services))).toEqual([]);

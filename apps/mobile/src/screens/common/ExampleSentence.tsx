@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { JapaneseText } from '../../components/JapaneseText';
 import { Emphasis, Typography } from '../../components/Typography';
 import { splitExampleSentence } from '../../domain/exampleSentence';
-import { type StudyWord } from '../../domain/studyWord';
+import type { StudyWord } from '../../domain/studyWord';
 
 interface ExampleSentenceProps {
   word: StudyWord;

@@ -8,11 +8,14 @@ import {
   countRequests,
   launchSignedIn,
   launchWithMembership,
-  pressAndWait,
   setDeviceOnline,
-  waitForDelivery,
 } from '../../../dev/testing/premiumSteps';
-import { advanceTime, pressTab } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressAndWait,
+  pressTab,
+  waitForDelivery,
+} from '../../../dev/testing/renderApp';
 import { EMAIL } from '../../../dev/testing/syncSteps';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { createRecordId } from '../../store/records/recordThunks';

@@ -4,6 +4,7 @@ import { readStoredState, startFakeTime } from '../../../dev/testing/device';
 import { buildAttemptRecords, buildPaper } from '../../../dev/testing/paperBuilders';
 import {
   chooseOption,
+  leaveSection,
   openPaper,
   openPaperList,
   startNextSection,
@@ -11,11 +12,6 @@ import {
 } from '../../../dev/testing/paperSteps';
 import { advanceTime, pressButton, restartApp, suspendApp } from '../../../dev/testing/renderApp';
 import { MINUTE_MS } from '../../domain/time';
-
-async function leaveSession() {
-  await pressButton('关闭');
-  await pressButton('暂时离开');
-}
 
 beforeEach(startFakeTime);
 
@@ -36,7 +32,7 @@ test('earlier attempts are listed newest first, with the best one marked', async
 
 test('continuing a draft keeps its deadline', async () => {
   const services = await startPaper();
-  await leaveSession();
+  await leaveSection();
   await suspendApp(services, 2 * MINUTE_MS);
 
   await pressButton('继续作答');
@@ -46,7 +42,7 @@ test('continuing a draft keeps its deadline', async () => {
 
 test('discarding removes the draft', async () => {
   const services = await startPaper();
-  await leaveSession();
+  await leaveSection();
 
   await pressButton('放弃作答');
   await pressButton('确认放弃');
@@ -58,7 +54,7 @@ test('a draft is submitted when its time runs out after the learner has left', a
   const services = await startPaper();
   await chooseOption('あ');
   await startNextSection();
-  await leaveSession();
+  await leaveSection();
 
   await suspendApp(services, 10 * MINUTE_MS);
   await advanceTime(500);
@@ -72,7 +68,7 @@ test('a skeleton shows while the paper downloads', async () => {
 
   await pressButton(/测试卷/);
 
-  expect(screen.getAllByLabelText('正在加载')).not.toHaveLength(0);
+  expect(screen.getAllByLabelText('正在加载')[0]).toBeOnTheScreen();
 });
 
 test('an uncached paper waits for a connection and then downloads', async () => {

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { startFakeTime } from '../../../dev/testing/device';
 import { buildAttemptRecords, buildPaper } from '../../../dev/testing/paperBuilders';
-import { chooseOption, openPaperList, startPaper } from '../../../dev/testing/paperSteps';
+import {
+  chooseOption,
+  leaveSection,
+  openPaperList,
+  startPaper,
+} from '../../../dev/testing/paperSteps';
 import {
   advanceTime,
   pressButton,
@@ -59,8 +64,7 @@ test('a row shows the progress of its draft', async () => {
   await startPaper();
   await chooseOption('あ');
 
-  await pressButton('关闭');
-  await pressButton('暂时离开');
+  await leaveSection();
   await pressButton('返回');
 
   expect(screen.getByRole('button', { name: /测试卷/ })).toHaveTextContent(/已答 1 \/ 4 题作答中/);

@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { startFakeTime } from '../../../dev/testing/device';
 import { buildPaper, buildQuestion } from '../../../dev/testing/paperBuilders';
@@ -9,7 +8,7 @@ import {
   startNextSection,
   startPaper,
 } from '../../../dev/testing/paperSteps';
-import { pressButton, pressControl } from '../../../dev/testing/renderApp';
+import { pressButton, pressControl, spyOnBackButton } from '../../../dev/testing/renderApp';
 
 const JAPANESE_FONT = { fontFamily: 'Hiragino Sans' };
 
@@ -116,14 +115,10 @@ test('the display stays on only while a section runs', async () => {
 });
 
 test("Android's back button asks before it leaves a running section", async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBackButton = spyOnBackButton();
   await startPaper();
 
-  await act(async () =>
-    addListener.mock.calls.some(([, handleBack]) =>
-      handleBack({ type: 'hardwareBackPress', timeStamp: 0 }),
-    ),
-  );
+  await pressBackButton();
 
   expect(screen.getByText('暂时离开试卷？')).toBeOnTheScreen();
 });

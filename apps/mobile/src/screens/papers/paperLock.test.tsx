@@ -10,18 +10,26 @@ import {
   startPaper,
   switchAccount,
 } from '../../../dev/testing/paperSteps';
-import { BUY_LABEL, pressAndWait, waitForDelivery } from '../../../dev/testing/premiumSteps';
-import { advanceTime } from '../../../dev/testing/renderApp';
+import { BUY_LABEL } from '../../../dev/testing/premiumSteps';
+import { advanceTime, pressAndWait, waitForDelivery } from '../../../dev/testing/renderApp';
 
 beforeEach(startFakeTime);
 
-test('expiry of the membership locks the running paper and keeps its draft', async () => {
-  const services = await startPaper({ expiresAt: '2027-01-08T01:00:02.000Z' });
+test('expiry of the membership locks the running paper', async () => {
+  await startPaper({ expiresAt: '2027-01-08T01:00:02.000Z' });
   await chooseOption('い');
 
   await advanceTime(2000);
 
   expect(screen.getByText('这是会员试卷')).toBeOnTheScreen();
+});
+
+test('expiry of the membership keeps the draft', async () => {
+  const services = await startPaper({ expiresAt: '2027-01-08T01:00:02.000Z' });
+  await chooseOption('い');
+
+  await advanceTime(2000);
+
   expect((await readStoredState(services)).papers.drafts).toMatchObject([{ answers: { q1: 1 } }]);
 });
 

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { YEARLY_PRODUCT_ID } from '../../../dev/fakes/billing';
 import { completeSignIn } from '../../../dev/testing/accountSteps';
 import { startFakeTime } from '../../../dev/testing/device';
+import { launchSignedIn, launchWithMembership } from '../../../dev/testing/premiumSteps';
 import {
-  launchSignedIn,
-  launchWithMembership,
   pressAndWait,
+  renderApp,
+  restartApp,
   waitForDelivery,
-} from '../../../dev/testing/premiumSteps';
-import { renderApp, restartApp } from '../../../dev/testing/renderApp';
+} from '../../../dev/testing/renderApp';
 import { DAY_MS } from '../../domain/time';
 
 async function restoreFromSettings() {

@@ -9,13 +9,18 @@ import {
   launchWithMembership,
   openPaywall,
   openPremiumBook,
-  pressAndWait,
   returnToForeground,
   setDeviceOnline,
   UNLOCKED_BOOK_TEXT,
-  waitForDelivery,
 } from '../../../dev/testing/premiumSteps';
-import { pressButton, pressControl, renderApp, restartApp } from '../../../dev/testing/renderApp';
+import {
+  pressAndWait,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  waitForDelivery,
+} from '../../../dev/testing/renderApp';
 import { EMAIL } from '../../../dev/testing/syncSteps';
 import { DAY_MS } from '../../domain/time';
 

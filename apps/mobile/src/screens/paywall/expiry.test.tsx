@@ -7,10 +7,9 @@ import {
   BUY_LABEL,
   launchWithMembership,
   openPremiumBook,
-  pressAndWait,
   setDeviceOnline,
 } from '../../../dev/testing/premiumSteps';
-import { advanceTime, restartApp } from '../../../dev/testing/renderApp';
+import { advanceTime, pressAndWait, restartApp } from '../../../dev/testing/renderApp';
 
 const LOCKED_NOTICE = '当前词书需要会员';
 

@@ -7,11 +7,15 @@ import {
   BUY_LABEL,
   openPaywall,
   openPremiumBook,
-  pressAndWait,
   UNLOCKED_BOOK_TEXT,
-  waitForDelivery,
 } from '../../../dev/testing/premiumSteps';
-import { advanceTime, launchApp, restartApp } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  launchApp,
+  pressAndWait,
+  restartApp,
+  waitForDelivery,
+} from '../../../dev/testing/renderApp';
 import { createSignedInDevice, EMAIL } from '../../../dev/testing/syncSteps';
 
 beforeEach(startFakeTime);

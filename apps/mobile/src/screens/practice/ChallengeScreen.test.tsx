@@ -92,12 +92,19 @@ test('the countdown starts with the round, not on the ready screen', async () =>
   expect(screen.getByText('60 秒')).toBeOnTheScreen();
 });
 
-test('a wrong answer marks the correct option and scores nothing', async () => {
+test('a wrong answer marks the correct option', async () => {
   await startChallenge();
 
   await answerWrongly();
 
   expect(screen.getByLabelText('释义1，正确')).toBeOnTheScreen();
+});
+
+test('a wrong answer scores nothing', async () => {
+  await startChallenge();
+
+  await answerWrongly();
+
   expect(screen.getByText('0 分')).toBeOnTheScreen();
 });
 

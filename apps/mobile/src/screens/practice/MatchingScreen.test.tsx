@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildWords } from '../../../dev/testing/builders';
 import { readStoredState, startFakeTime } from '../../../dev/testing/device';
@@ -15,6 +14,7 @@ import {
   pressAfterDelay,
   pressButton,
   pressTab,
+  spyOnBackButton,
 } from '../../../dev/testing/renderApp';
 import { selectStudyLogs } from '../../store/records/recordSelectors';
 
@@ -153,13 +153,11 @@ test('after the last due word, the result offers no further round', async () => 
 });
 
 test("Android's back button shows the result of what was answered", async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBackButton = spyOnBackButton();
   await openHubEntry('配对', sixWordSetup);
   await pairCards(1);
 
-  act(() => {
-    addListener.mock.calls[0]?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
-  });
+  await pressBackButton();
 
   expect(screen.getByLabelText('答对 1 题')).toBeOnTheScreen();
 });

@@ -91,12 +91,19 @@ test.each(['猫', 'nek', ''])('the input "%s" is not graded', async (input) => {
   expect(selectStudyLogs(await readStoredState(services))).toEqual([]);
 });
 
-test('不会 shows the reading and adds the word to Wrong Words', async () => {
-  const services = await startSpelling(hospital);
+test('不会 shows the reading', async () => {
+  await startSpelling(hospital);
 
   await pressAfterDelay('不会');
 
   expect(screen.getByText('びょういん')).toBeOnTheScreen();
+});
+
+test('不会 adds the word to Wrong Words', async () => {
+  const services = await startSpelling(hospital);
+
+  await pressAfterDelay('不会');
+
   expect(await readStoredCard(services, '病院')).toMatchObject({ inWrongList: true });
 });
 
@@ -118,8 +125,8 @@ test('a double tap on 检查 does not skip the feedback', async () => {
   expect(screen.getByText('差一点：清浊音')).toBeOnTheScreen();
 });
 
-test('a whole round ends in the result and writes one spell log', async () => {
-  const services = await startSpelling(cat);
+test('a whole round ends in the result', async () => {
+  await startSpelling(cat);
 
   for (const nextLabel of ['下一个', '下一个', '下一个', '查看结果']) {
     await submitSpelling('tango');
@@ -127,6 +134,16 @@ test('a whole round ends in the result and writes one spell log', async () => {
   }
 
   expect(screen.getByText('75%')).toBeOnTheScreen();
+});
+
+test('a round writes one spell log', async () => {
+  const services = await startSpelling(cat);
+
+  for (const nextLabel of ['下一个', '下一个', '下一个', '查看结果']) {
+    await submitSpelling('tango');
+    await pressAfterDelay(nextLabel);
+  }
+
   expect(selectStudyLogs(await readStoredState(services))).toMatchObject([
     { kind: 'spell', correct: 3, total: 4 },
   ]);

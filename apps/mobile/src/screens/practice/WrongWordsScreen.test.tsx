@@ -52,6 +52,11 @@ test('words are sorted by their error count', async () => {
   await openWrongWords();
 
   expect(listVisibleHeadwords()).toEqual(['単語2', '単語1']);
+});
+
+test('a row shows its error count', async () => {
+  await openWrongWords();
+
   expect(screen.getByRole('button', { name: /単語2/ })).toHaveTextContent(/错 4 次/);
 });
 

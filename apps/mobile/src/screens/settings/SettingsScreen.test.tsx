@@ -41,13 +41,21 @@ test.each([
   expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
-test('choosing a speech rate stores it and speaks the sample at that rate', async () => {
+test('the chosen speech rate is stored', async () => {
   const services = await openSettings();
   await pressButton(/语速/);
 
   await pressTab('0.75×');
 
   expect((await readStoredState(services)).settings.speechRate).toBe(0.75);
+});
+
+test('choosing a speech rate speaks the sample at that rate', async () => {
+  const services = await openSettings();
+  await pressButton(/语速/);
+
+  await pressTab('0.75×');
+
   expect(services.speech.utterances).toEqual([
     { text: 'ありがとうございます', language: 'ja-JP', rate: 0.75 },
   ]);
