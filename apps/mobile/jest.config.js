@@ -18,6 +18,8 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
   testTimeout: 60_000,
+  // A worker's heap grows with each screen suite, and Jest allows it only 500 ms to free it at exit.
+  workerIdleMemoryLimit: '700MB',
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
