@@ -7,9 +7,11 @@ const untranspiledPackages = [
   'lucide-react-native',
   'nanoid',
   'nativewind',
+  'p-limit',
   'react-native(-.*)?',
   'react-redux',
   'standard-navigation',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -22,8 +22,8 @@ async function createOutdatedDevice(nextVersion = buildBook(buildWords(1200))) {
   return device;
 }
 
-async function receiveFirstOfSixPages() {
-  const device = await createOutdatedDevice(buildBook(buildWords(3000)));
+async function receiveFirstOfSevenPages() {
+  const device = await createOutdatedDevice(buildBook(buildWords(3500)));
   device.services.inMemoryServer.setFaults({ latencyMs: 100 });
   device.store.dispatch(downloadBook('test-book'));
   await jest.advanceTimersByTimeAsync(150);
@@ -50,13 +50,29 @@ test('a download of more pages than run at once keeps the order of the words', a
 });
 
 test('a download reports the share of received pages', async () => {
-  const { store } = await receiveFirstOfSixPages();
+  const { store } = await receiveFirstOfSevenPages();
 
-  expect(selectBookDownload(store.getState(), 'test-book')).toMatchObject({ progress: 1 / 6 });
+  expect(selectBookDownload(store.getState(), 'test-book')).toMatchObject({ progress: 1 / 7 });
+});
+
+test('the required books share one limit of five concurrent requests', async () => {
+  const books = ['a', 'b'].map((bookId) => buildBook(buildWords(3000, bookId)));
+  const cards = books.map((book) => buildCard(book.words[0]!));
+  const { services, store } = await createDevice({ books, cards });
+  books.forEach((book) => services.inMemoryServer.publishBook(book));
+  await store.dispatch(refreshCatalog());
+  services.inMemoryServer.setFaults({ latencyMs: 100 });
+  services.inMemoryServer.requests.length = 0;
+
+  store.dispatch(downloadRequiredBooks());
+  await jest.advanceTimersByTimeAsync(250);
+
+  // The two first pages, and then five of the ten others.
+  expect(services.inMemoryServer.requests).toHaveLength(7);
 });
 
 test('an interrupted download keeps the cached version', async () => {
-  const { services } = await receiveFirstOfSixPages();
+  const { services } = await receiveFirstOfSevenPages();
 
   services.network.setOnline(false);
   await jest.advanceTimersByTimeAsync(1000);
@@ -65,9 +81,9 @@ test('an interrupted download keeps the cached version', async () => {
 });
 
 test('pages of two versions are never combined', async () => {
-  const { services } = await receiveFirstOfSixPages();
+  const { services } = await receiveFirstOfSevenPages();
 
-  services.inMemoryServer.publishBook(buildBook(buildWords(2900)));
+  services.inMemoryServer.publishBook(buildBook(buildWords(3400)));
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(countCachedWords(await readStoredState(services))).toBe(3);

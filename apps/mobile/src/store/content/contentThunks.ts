@@ -1,3 +1,5 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+
 import { fetchBooks, fetchWordPage } from '../../api/books';
 import { toRequestFailure } from '../../api/errors';
 import type { WordBook, WordPage } from '../../api/generated/types.gen';
@@ -14,7 +16,7 @@ import {
 const CATALOG_CACHE_KEY = 'catalog';
 
 /** Concurrent pages share the bandwidth, so more of them would time out on a slow connection. */
-const CONCURRENT_PAGE_COUNT = 4;
+const CONCURRENT_PAGE_COUNT = 5;
 
 function getBookCacheKey(bookId: string): string {
   return `books/${bookId}`;
@@ -48,25 +50,32 @@ export function refreshCatalog(): AppThunk<Promise<WordBook[]>> {
   };
 }
 
-function fetchAllPages(bookId: string): AppThunk<Promise<[WordPage, ...WordPage[]]>> {
+function fetchAllPages(
+  bookId: string,
+  limitConcurrency: LimitFunction,
+): AppThunk<Promise<[WordPage, ...WordPage[]]>> {
   return async (dispatch, _getState, { api }) => {
+    let receivedPageCount = 0;
+
     function reportProgress(progress: number): void {
       dispatch(downloadChanged({ bookId, download: { status: 'downloading', progress } }));
     }
 
-    reportProgress(0);
-    const firstPage = await fetchWordPage(api, bookId, 1);
-    const { pageCount } = firstPage;
-    const laterPages: WordPage[] = [];
-    for (let page = 2; page <= pageCount; page += CONCURRENT_PAGE_COUNT) {
-      reportProgress((page - 1) / pageCount);
-      const requests = Array.from(
-        { length: Math.min(CONCURRENT_PAGE_COUNT, pageCount - page + 1) },
-        (_, offset) => fetchWordPage(api, bookId, page + offset),
-      );
-      laterPages.push(...(await Promise.all(requests)));
+    async function fetchPage(pageNumber: number): Promise<WordPage> {
+      const page = await limitConcurrency(fetchWordPage, api, bookId, pageNumber);
+      receivedPageCount += 1;
+      reportProgress(receivedPageCount / page.pageCount);
+      return page;
     }
-    return [firstPage, ...laterPages];
+
+    reportProgress(0);
+    const firstPage = await fetchPage(1);
+    const requests = Array.from({ length: firstPage.pageCount - 1 }, (_, index) =>
+      fetchPage(index + 2),
+    );
+    // A failure is reported only after the last page, whose progress would overwrite it.
+    await Promise.allSettled(requests);
+    return [firstPage, ...(await Promise.all(requests))];
   };
 }
 
@@ -74,7 +83,10 @@ function fetchAllPages(bookId: string): AppThunk<Promise<[WordPage, ...WordPage[
  * Downloads the book unless it is locked, current or already downloading. The cached words are
  * replaced only by every page of one version. A failure is stored as the book's download state.
  */
-export function downloadBook(bookId: string): AppThunk<Promise<void>> {
+export function downloadBook(
+  bookId: string,
+  limitConcurrency = pLimit(CONCURRENT_PAGE_COUNT),
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     function reportFailure(code: string): void {
       dispatch(downloadChanged({ bookId, download: { status: 'failed', code } }));
@@ -84,7 +96,7 @@ export function downloadBook(bookId: string): AppThunk<Promise<void>> {
       return;
     }
     try {
-      const pages = await dispatch(fetchAllPages(bookId));
+      const pages = await dispatch(fetchAllPages(bookId, limitConcurrency));
       const { version } = pages[0];
       const content = { bookId, version, words: pages.flatMap((page) => page.words) };
       if (pages.some((page) => page.version !== version)) {
@@ -103,8 +115,8 @@ export function downloadBook(bookId: string): AppThunk<Promise<void>> {
 /** Downloads the active book, the books of stored cards, and new versions of cached books. */
 export function downloadRequiredBooks(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    for (const bookId of selectRequiredBookIds(getState())) {
-      await dispatch(downloadBook(bookId));
-    }
+    const limitConcurrency = pLimit(CONCURRENT_PAGE_COUNT);
+    const bookIds = selectRequiredBookIds(getState());
+    await Promise.all(bookIds.map((bookId) => dispatch(downloadBook(bookId, limitConcurrency))));
   };
 }

@@ -11,9 +11,11 @@ import {
   joinCardsWithWords,
   listDueItems,
   listUpcomingWords,
+  STUDY_GROUP_SIZE,
   takeNewWords,
   type WordsById,
 } from '../../domain/studyQueue';
+import type { StudyItem } from '../../domain/studyWord';
 import { selectNowMs, selectToday } from '../clock/clockSlice';
 import { selectAvailableContents, selectWordsById } from '../content/contentSelectors';
 import { createSelector } from '../createSelector';
@@ -98,10 +100,11 @@ export const selectNewWords = createSelector(
   takeNewWords,
 );
 
-export const selectStudyQueue = createSelector(
-  [selectDueItems, selectNewWords, selectNowMs],
-  buildStudyQueue,
-);
+export function selectStudyQueue(state: RootState): StudyItem[] {
+  const dueItems = selectDueItems(state);
+  const newWords = dueItems.length < STUDY_GROUP_SIZE ? selectNewWords(state) : [];
+  return buildStudyQueue(dueItems, newWords, selectNowMs(state));
+}
 
 export const selectLogsByDate = createSelector([selectStudyLogs], groupLogsByDate);
 
