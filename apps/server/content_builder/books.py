@@ -20,12 +20,13 @@ class BookItem(NamedTuple):
 
 def build_books(sources: Sources, vocabulary: Vocabulary) -> dict[str, list[Word]]:
     """Return the words of every book by book id."""
-    jlpt_books = build_jlpt_books(sources.jlpt_words, vocabulary)
+    textbooks = build_textbooks(sources, vocabulary)
+    jlpt_books = defer_beginner_words(build_jlpt_books(sources.jlpt_words, vocabulary), textbooks)
     kaoyan_items = resolve_words(sources.kaoyan_words, vocabulary)
     college_items = sort_by_frequency(resolve_words(sources.college_words, vocabulary), vocabulary)
     return {
         **jlpt_books,
-        **build_textbooks(sources, vocabulary),
+        **textbooks,
         **build_grammar_books(sources, vocabulary),
         **build_daily_books(sources, vocabulary),
         "exam203-core": build_book("exam203-core", kaoyan_items, vocabulary),
@@ -52,6 +53,21 @@ def build_jlpt_books(
         book_id = f"jlpt-{level.lower()}"
         books[book_id] = build_book(book_id, sort_by_frequency(new_items, vocabulary), vocabulary)
     return books
+
+
+def defer_beginner_words(
+    jlpt_books: dict[str, list[Word]], textbooks: dict[str, list[Word]]
+) -> dict[str, list[Word]]:
+    """Move the words of a first textbook volume, such as さん, to the end of N3, N2 and N1."""
+    beginner_word_ids = {
+        word.id
+        for book_id in ("biaori-elementary-1", "minna-1", "genki-1")
+        for word in textbooks[book_id]
+    }
+    return jlpt_books | {
+        book_id: sorted(jlpt_books[book_id], key=lambda word: word.id in beginner_word_ids)
+        for book_id in ("jlpt-n3", "jlpt-n2", "jlpt-n1")
+    }
 
 
 def build_textbooks(sources: Sources, vocabulary: Vocabulary) -> dict[str, list[Word]]:

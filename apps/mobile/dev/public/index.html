@@ -25,7 +25,8 @@
         overflow: hidden;
       }
       /* Tailwind's browser reset would override placeholderTextColor. */
-      #root ::placeholder {
+      #root ::placeholder,
+      #root :placeholder-shown {
         color: var(--placeholderTextColor);
       }
       #root {

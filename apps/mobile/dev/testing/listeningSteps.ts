@@ -1,10 +1,10 @@
 import { act } from '@testing-library/react-native';
 
+import type { SpeechLanguage, SpeechOutcome, VoiceStatus } from '../../src/services/speech';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { buildBook, buildCard, buildWord } from './builders';
 import type { DeviceSetup } from './device';
 import { pressButton, pressTab, renderApp } from './renderApp';
-import type { SpeechLanguage, SpeechOutcome, VoiceStatus } from '../../src/services/speech';
 
 /** Two utterances of 500 ms, 500 ms between them, and the default gap of 2 s. */
 export const WORD_DURATION_MS = 3500;

@@ -1,5 +1,5 @@
-import { createSignedInDevice, signInDevice } from '../../dev/testing/syncSteps';
 import { createDevice, type Device, startFakeTime } from '../../dev/testing/device';
+import { createSignedInDevice, signInDevice } from '../../dev/testing/syncSteps';
 import { selectSignOutReason, selectUser } from '../store/account/accountSlice';
 import { signOut } from '../store/account/accountThunks';
 import { toRequestFailure } from './errors';

@@ -30,6 +30,12 @@ export function createDraft(word?: WordContent): WordDraft {
   };
 }
 
+/** Kana and romaji go into the kana field, and any other text into the kanji field. */
+export function createDraftFromQuery(query: string): WordDraft {
+  const isReading = listKanaReadings(query).some(isPlainKana);
+  return { ...createDraft(), [isReading ? 'kana' : 'kanji']: query };
+}
+
 /** The hiragana and katakana for complete romaji, for a learner without a Japanese keyboard. */
 export function suggestKana(text: string): string[] {
   const readings = /[a-z]/i.test(text) ? listKanaReadings(text).filter(isPlainKana) : [];

@@ -21,6 +21,20 @@ test.each(['こーひー', 'ｺｰﾋｰ', 'ko-hi-', 'koohii'])('"%s" finds コ�
   expect(searchHeadwords([coffee, buildWord(economy)], query)).toEqual(['コーヒー']);
 });
 
+test.each([
+  ['tsuzuku', 'つづく'],
+  ['chijimu', 'ちぢむ'],
+  ['konnichiwa', 'こんにちは'],
+  ['paatii', 'パーティー'],
+  ['shutchou', 'しゅっちょう'],
+  ['shimbun', 'しんぶん'],
+  ['gakkō', 'がっこう'],
+  ['kōhii', 'コーヒー'],
+  ['べんきょうする', 'べんきょう'],
+])('"%s" finds %s', (query, kana) => {
+  expect(searchHeadwords([buildWord({ kana })], query)).toEqual([kana]);
+});
+
 test.each(['', ' ', '|', '.*', '；'])('"%s" finds nothing', (query) => {
   expect(searchHeadwords([buildWord(economy)], query)).toEqual([]);
 });

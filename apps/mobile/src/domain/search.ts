@@ -32,10 +32,32 @@ export function buildSearchIndex(words: StudyWord[]): SearchEntry[] {
   return [...entriesBySpelling.values()];
 }
 
-/** The query as typed and as romaji. A doubled vowel can stand for ー, as in koohii. */
+/** Bounds the work for a pasted paragraph. */
+const MAX_QUERY_LENGTH = 24;
+
+/** Each rule turns printed romaji into what a Japanese keyboard needs for a possible reading. */
+const ROMAJI_ALTERNATIVES: [RegExp, string][] = [
+  [/ō/g, 'ou'],
+  [/ō/g, 'oo'],
+  [/ū/g, 'uu'],
+  [/tch/g, 'cch'],
+  [/m([bp])/g, 'n$1'],
+  [/([td])i/g, '$1hi'],
+  [/wo/g, 'who'],
+  [/zu/g, 'du'],
+  [/ji/g, 'di'],
+  [/(.)wa$/, '$1ha'],
+  [/([aiueo])\1/g, '$1-'],
+];
+
+/** The query as typed, without a final する, and as each reading that its romaji can stand for. */
 function listQueryForms(query: string): string[] {
-  const text = normalizeKana(query).toLowerCase().replace(/\|/g, '');
-  const readings = [text, text.replace(/([aiueo])\1/g, '$1-')]
+  const text = normalizeKana(query.slice(0, MAX_QUERY_LENGTH)).toLowerCase().replace(/\|/g, '');
+  const spellings = new Set([text, text.replace(/(..)する$/, '$1')]);
+  for (const [pattern, replacement] of ROMAJI_ALTERNATIVES) {
+    [...spellings].forEach((spelling) => spellings.add(spelling.replace(pattern, replacement)));
+  }
+  const readings = [...spellings]
     .flatMap(listKanaReadings)
     // An unfinished syllable, as in たb, is ignored.
     .map((reading) => reading.replace(/([ぁ-ゖー])[a-z]{1,2}$/, '$1'));

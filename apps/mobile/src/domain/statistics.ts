@@ -4,7 +4,7 @@ import type { Card, CardState, FocusSession, StudyLog } from '../api/generated/t
 import { listDates, type Period } from './period';
 import { isScheduled } from './scheduler';
 import { type StudyActivity, sumActivities } from './studyLog';
-import { addDays, toLocalDate } from './time';
+import { addDays, getDayStartTimestamp, toLocalDate } from './time';
 
 const FORECAST_DAY_COUNT = 7;
 
@@ -19,10 +19,6 @@ export interface DailyTotals extends Totals {
 export interface DailyDueCount {
   date: string;
   dueCount: number;
-}
-
-function getDayStartTimestamp(localDate: string): string {
-  return moment(localDate).toISOString();
 }
 
 function getDayEndTimestamp(localDate: string): string {

@@ -1,7 +1,7 @@
 import type { BookPlan, Card, CustomWord, Word } from '../api/generated/types.gen';
 import { createCard, isLearned, isScheduled } from './scheduler';
 import { convertCustomWord, getSpellingKey, type StudyItem, type StudyWord } from './studyWord';
-import { compareTimestamps, toTimestamp } from './time';
+import { compareTimestamps, getDayStartTimestamp, toTimestamp } from './time';
 
 /** A longer queue is studied in groups of this size. */
 export const STUDY_GROUP_SIZE = 50;
@@ -71,6 +71,12 @@ export function countIntroducedWords(cards: Card[], wordsById: WordsById, date: 
   return cards.filter(
     (card) => card.introducedOn === date && !card.isCustom && wordsById.has(card.wordId),
   ).length;
+}
+
+export function countAnsweredWords(cards: Card[], date: string): number {
+  const dayStart = getDayStartTimestamp(date);
+  return cards.filter((card) => card.lastAnsweredAt !== null && card.lastAnsweredAt >= dayStart)
+    .length;
 }
 
 export function listUnlearnedWords(bookId: string, bookWords: Word[], cards: Card[]): Word[] {

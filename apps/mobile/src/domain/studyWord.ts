@@ -66,7 +66,11 @@ export function getPromptText(word: StudyWord): string {
   return isCognate ? word.kana : getHeadword(word);
 }
 
-/** The kana without the notation that a speech engine would read aloud. */
+/** The kana as pronounced: without notation, and with the particles ～は and ～へ as わ and え. */
 export function getSpokenText(word: Spelling): string {
-  return word.kana.replace(/[～〜~（）()]/g, '').replace(/[／/＋+]/g, '、');
+  return word.kana
+    .replace(/～は(?![ぁ-ゖ])/g, 'わ')
+    .replace(/～へ(?![ぁ-ゖ])/g, 'え')
+    .replace(/[～〜~（）()]/g, '')
+    .replace(/[／/＋+]/g, '、');
 }

@@ -31,3 +31,7 @@ export function compareTimestamps(first: string, second: string): number {
   }
   return first < second ? -1 : 1;
 }
+
+export function getDayStartTimestamp(localDate: string): string {
+  return moment(localDate).toISOString();
+}

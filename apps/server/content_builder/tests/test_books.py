@@ -59,6 +59,14 @@ def test_jlpt_book_is_ordered_by_corpus_frequency():
     assert list_words(build_library({"N5": [DOG, CAT]}, sentences))["jlpt-n5"] == ["猫", "犬"]
 
 
+def test_frequent_beginner_word_comes_last_in_an_advanced_book():
+    sentences = [Sentence("猫が好きです。", "喜欢猫。")]
+
+    books = build_library({"N1": [CAT, DOG]}, sentences, minna_words=[replace(CAT, lesson=1)])
+
+    assert list_words(books)["jlpt-n1"] == ["犬", "猫"]
+
+
 def test_jtest_book_joins_two_jlpt_levels():
     assert list_words(build_library({"N4": [DOG], "N3": [CAT]}))["jtest-de"] == ["犬", "猫"]
 

@@ -15,9 +15,9 @@ import { getDisplayName } from '../../domain/account';
 import { selectOwner, selectUser } from '../../store/account/accountSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settingsSlice';
+import { SignedOutView } from '../common/SignedOutView';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { NicknameSheet } from './NicknameSheet';
-import { SignedOutView } from '../common/SignedOutView';
 import { SignOutSheet } from './SignOutSheet';
 import { SyncRow } from './SyncRow';
 

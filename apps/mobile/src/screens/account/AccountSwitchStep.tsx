@@ -43,7 +43,7 @@ export function AccountSwitchStep({
       <ScreenBody>
         <View className="gap-1">
           <Typography role="heading" variant="display">
-            切换账号？
+            {ownerEmail === newUser.email ? '重新开始？' : '切换账号？'}
           </Typography>
           <Typography color="secondary">需要先清除本机上原账号的记录</Typography>
         </View>

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import type { Faults } from '../../../dev/server/faults';
 import {
   completeSignIn,
   openSignedInSettings,
@@ -16,7 +17,6 @@ import {
 import { advanceTime, launchApp, pressButton } from '../../../dev/testing/renderApp';
 import { gradeCard } from '../../../dev/testing/studySteps';
 import { createSignedInDevice } from '../../../dev/testing/syncSteps';
-import type { Faults } from '../../../dev/server/faults';
 import { MINUTE_MS } from '../../domain/time';
 import { selectCards, selectStudyLogs } from '../../store/records/recordSelectors';
 

@@ -20,9 +20,9 @@ import { selectLastSyncedAtMs } from '../../store/sync/syncSlice';
 import { countChanges } from '../../sync/changeSet';
 import { selectPendingCount, selectRejectedChanges } from '../../sync/syncSelectors';
 import { requestManualSync } from '../../sync/syncThunks';
+import { SignedOutView } from '../common/SignedOutView';
 import { RejectedRecordRows } from './RejectedRecordRows';
 import { selectSyncSummary } from './selectSyncSummary';
-import { SignedOutView } from '../common/SignedOutView';
 
 export function SyncStatusScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BookX from 'lucide-react-native/icons/book-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,12 +10,12 @@ import { Notice } from '../../components/Notice';
 import { downloadBook } from '../../store/content/contentThunks';
 import { useCatalogQuery } from '../../store/content/useCatalogQuery';
 import { useAppDispatch } from '../../store/hooks';
-import { useBookState } from './useBookState';
 import { BookProgressCard } from './BookProgressCard';
+import { LockedBookNotice } from './LockedBookNotice';
+import { useBookState } from './useBookState';
 
 /** The active book's progress, or the reason why the book cannot be studied. */
 export function ActiveBookPanel({ bookId }: { bookId: string }): ReactElement {
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const state = useBookState(bookId);
 
@@ -30,20 +29,13 @@ export function ActiveBookPanel({ bookId }: { bookId: string }): ReactElement {
     case 'unlisted':
       return <UnlistedBookPanel />;
     case 'locked':
-      return (
-        <Notice
-          icon={Lock}
-          tone="warning"
-          title="当前词书需要会员"
-          message={`《${state.book.title}》的学习记录都还在，开通后就能接着学`}
-          action={{ label: '开通', onPress: () => navigation.navigate('Paywall', {}) }}
-        />
-      );
+      return <LockedBookNotice book={state.book} />;
   }
 }
 
 /** The book was chosen on another device and the catalog is outdated, or it has been removed. */
 function UnlistedBookPanel(): ReactElement {
+  const navigation = useNavigation();
   const { error, isFetching, refetch } = useCatalogQuery();
   if (isFetching) {
     return <PanelSkeleton />;
@@ -51,7 +43,17 @@ function UnlistedBookPanel(): ReactElement {
   if (error !== null) {
     return <DownloadNotice code={toRequestFailure(error).code} onRetry={refetch} />;
   }
-  return <Notice icon={BookX} title="当前词书已下架" message="学习记录会保留，换一本继续吧" />;
+  return (
+    <Notice
+      icon={BookX}
+      title="当前词书已下架"
+      message="学习记录会保留，换一本继续吧"
+      action={{
+        label: '选词书',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Library' }),
+      }}
+    />
+  );
 }
 
 function DownloadNotice({ code, onRetry }: { code: string; onRetry: () => void }): ReactElement {

@@ -12,6 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { countDaysToFinish } from '../../domain/examPlan';
 import { formatCount } from '../../domain/formatting';
+import { isLearned } from '../../domain/scheduler';
 import { selectBookProgress } from '../../store/content/contentSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectDailyNewGoal } from '../../store/settings/settingsSlice';
@@ -29,7 +30,10 @@ export function BookProgressCard({ book }: { book: WordBook }): ReactElement {
   const work = useAppSelector((state) => selectRemainingWork(state, book.id));
   const dailyNewGoal = useAppSelector(selectDailyNewGoal);
   const { reviewCount } = useAppSelector(selectTodayActivity);
-  const dueCount = useAppSelector(selectDueItems).length;
+  // A new custom word is due, but its answer does not count as a review.
+  const dueCount = useAppSelector(selectDueItems).filter(({ card }) => isLearned(card)).length;
+  const isGoalReached = work.introducedTodayCount >= dailyNewGoal;
+  const remainingDayCount = countDaysToFinish(work, dailyNewGoal) + (isGoalReached ? 0 : 1);
 
   return (
     <View className="gap-3 rounded-card border border-border bg-surface p-4">
@@ -51,9 +55,7 @@ export function BookProgressCard({ book }: { book: WordBook }): ReactElement {
               {`已学 ${formatCount(learnedCount)} / ${formatCount(book.wordCount)}`}
             </Typography>
             <Typography variant="caption" color="muted">
-              {work.upcomingCount === 0
-                ? '新词已学完'
-                : `预计 ${countDaysToFinish(work, dailyNewGoal) + 1} 天学完`}
+              {work.upcomingCount === 0 ? '新词已学完' : `预计 ${remainingDayCount} 天学完`}
             </Typography>
           </View>
         </View>

@@ -9,8 +9,8 @@ export function CreditRows({ attributions }: { attributions: string[] }): ReactE
   return (
     <RowGroup>
       {mergeAttributions(attributions).map(({ subject, sources }) => (
-        <View key={subject} className="flex-row gap-4 border-t border-fill py-3.5">
-          <Typography variant="caption" weight="bold">
+        <View key={subject} className="flex-row gap-3 border-t border-fill py-3.5">
+          <Typography variant="caption" weight="bold" className="w-14">
             {subject}
           </Typography>
           <View className="flex-1 gap-1.5">

@@ -59,7 +59,7 @@ export function DailyTaskAction({ task, hasActiveBook }: DailyTaskActionProps): 
         <Notice
           icon={CircleCheck}
           tone="primary"
-          title="现在没有要复习的词"
+          title="暂无待复习的词"
           message={nextReviewText}
           action={{
             label: '去练习',

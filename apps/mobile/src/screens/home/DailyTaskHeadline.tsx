@@ -5,7 +5,7 @@ import { Emphasis, Typography } from '../../components/Typography';
 import { formatCount } from '../../domain/formatting';
 import { useAppSelector } from '../../store/hooks';
 import type { DailyTask } from '../../store/study/dailyTask';
-import { selectTodayActivity } from '../../store/study/studySelectors';
+import { selectAnsweredTodayCount } from '../../store/study/studySelectors';
 
 function getHeadlineLines(task: DailyTask, studiedCount: number): [string, ReactNode] {
   const progressLine =
@@ -32,8 +32,8 @@ function getHeadlineLines(task: DailyTask, studiedCount: number): [string, React
 }
 
 export function DailyTaskHeadline({ task }: { task: DailyTask }): ReactElement {
-  const { total } = useAppSelector(selectTodayActivity);
-  const [firstLine, secondLine] = getHeadlineLines(task, total);
+  const studiedCount = useAppSelector(selectAnsweredTodayCount);
+  const [firstLine, secondLine] = getHeadlineLines(task, studiedCount);
   return (
     <View accessible>
       <Typography variant="display">{firstLine}</Typography>

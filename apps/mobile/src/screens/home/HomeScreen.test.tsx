@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildBook, buildCard, buildStudyLog, buildWord } from '../../../dev/testing/builders';
-import { createDevice, listSampleWords, startFakeTime } from '../../../dev/testing/device';
+import {
+  createDevice,
+  getSampleWord,
+  listSampleWords,
+  startFakeTime,
+} from '../../../dev/testing/device';
+import { expireSession, launchAsMember } from '../../../dev/testing/paperSteps';
 import { advanceTime, launchApp, renderApp, restartApp } from '../../../dev/testing/renderApp';
 import { gradeCard, startStudy } from '../../../dev/testing/studySteps';
 
@@ -36,6 +42,26 @@ test("shows today's reviews against the reviews that are still due", async () =>
   await renderApp({ settings, cards, studyLogs: [buildStudyLog({ reviewCount: 3, total: 3 })] });
 
   expect(screen.getByLabelText('今日复习 3 / 5')).toBeOnTheScreen();
+});
+
+test('counts a word that was answered three times today once', async () => {
+  const cards = [buildCard(getSampleWord('猫'), { lastAnsweredAt: '2027-01-07T16:00:00.000Z' })];
+
+  await renderApp({ settings, cards, studyLogs: [buildStudyLog({ reviewCount: 3, total: 3 })] });
+
+  expect(screen.getByText('今天学了 1 个词')).toBeOnTheScreen();
+});
+
+test('leaves today out of the remaining days once the goal is reached', async () => {
+  await renderWithGoalReached('2027-01-10T00:00:00.000Z');
+
+  expect(screen.getByText('预计 20 天学完')).toBeOnTheScreen();
+});
+
+test('reports an expired session', async () => {
+  await expireSession(await launchAsMember());
+
+  expect(screen.getByText('登录已过期')).toBeOnTheScreen();
 });
 
 test('shows the next due time when nothing is due', async () => {

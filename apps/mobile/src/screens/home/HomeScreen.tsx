@@ -14,13 +14,14 @@ import { useAppSelector } from '../../store/hooks';
 import { selectActiveBookId } from '../../store/settings/settingsSlice';
 import { selectDailyTask } from '../../store/study/dailyTask';
 import { selectStreak } from '../../store/study/studySelectors';
+import { ActiveBookPanel } from '../common/ActiveBookPanel';
 import { SearchButton } from '../common/SearchButton';
 import { CustomWordsRow, KanaChartRow, PapersRow, WrongWordsRow } from '../common/ShortcutRows';
-import { useDraftResume } from './useDraftResume';
-import { ActiveBookPanel } from '../common/ActiveBookPanel';
 import { DailyTaskAction } from './DailyTaskAction';
 import { DailyTaskHeadline } from './DailyTaskHeadline';
 import { MethodPanel } from './MethodPanel';
+import { SessionExpiredNotice } from './SessionExpiredNotice';
+import { useDraftResume } from './useDraftResume';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactElement {
         <DailyTaskHeadline task={task} />
         {activeBookId === null ? <MethodPanel /> : <ActiveBookPanel bookId={activeBookId} />}
         <DailyTaskAction task={task} hasActiveBook={activeBookId !== null} />
+        <SessionExpiredNotice />
         <RowGroup>
           <WrongWordsRow />
           <PapersRow />

@@ -122,6 +122,23 @@ describe('exam plan', () => {
     });
   });
 
+  test('gives its goal to a book that is activated later', async () => {
+    const plan = {
+      bookId: 'test-book',
+      targetDate: '2027-01-18',
+      startLesson: null,
+      skipsKnownWords: false,
+    };
+    const services = await openBook({
+      books: [buildBook(buildWords(300))],
+      settings: { bookPlans: [plan] },
+    });
+
+    await pressButton('设为当前词书');
+
+    expect((await readStoredState(services)).settings.dailyNewGoal).toBe(30);
+  });
+
   test('a double tap on 取消计划 does not save the plan again', async () => {
     const services = await chooseExamDate('1 月 18 日');
     await pressButton('按这个计划学');

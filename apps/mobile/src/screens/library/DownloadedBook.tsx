@@ -12,7 +12,7 @@ import { VirtualList } from '../../components/VirtualList';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveBookId, selectDailyNewGoal } from '../../store/settings/settingsSlice';
 import { saveSettings } from '../../store/settings/settingsThunks';
-import { selectStudyQueue } from '../../store/study/studySelectors';
+import { selectPlannedGoal, selectStudyQueue } from '../../store/study/studySelectors';
 import { WordLink } from '../common/WordLink';
 import { BookHeader } from './BookHeader';
 import { DailyGoalPanel } from './DailyGoalPanel';
@@ -38,8 +38,9 @@ export function DownloadedBook({ book, words }: DownloadedBookProps): ReactEleme
   const isActive = useAppSelector(selectActiveBookId) === book.id;
   const hasQueue = useAppSelector((state) => isActive && selectStudyQueue(state).length > 0);
   const savedGoal = useAppSelector(selectDailyNewGoal);
+  const plannedGoal = useAppSelector((state) => selectPlannedGoal(state, book.id));
   // Browsing another book must not change the goal of the active one.
-  const [draftGoal, setDraftGoal] = useState(savedGoal);
+  const [draftGoal, setDraftGoal] = useState(plannedGoal ?? savedGoal);
   const goal = isActive ? savedGoal : draftGoal;
 
   function changeGoal(dailyNewGoal: number): void {

@@ -97,3 +97,11 @@ test('the cached catalog is listed offline', async () => {
 
   expect(screen.getByText('JLPT N5 词汇')).toBeOnTheScreen();
 });
+
+test('opens on the category of the active book', async () => {
+  await renderApp({ settings: { activeBookId: 'grammar-elementary' } });
+
+  await pressTab('词库');
+
+  expect(screen.getByRole('tab', { name: '语法' })).toBeSelected();
+});

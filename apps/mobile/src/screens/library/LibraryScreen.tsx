@@ -12,9 +12,10 @@ import { FailureView, StatusView } from '../../components/StatusView';
 import { TabTopBar } from '../../components/TopBar';
 import { VirtualList } from '../../components/VirtualList';
 import { BOOK_CATEGORIES, CATEGORY_LABELS } from '../../domain/bookCategories';
-import { selectCatalog } from '../../store/content/contentSlice';
+import { selectBook, selectCatalog } from '../../store/content/contentSlice';
 import { useCatalogQuery } from '../../store/content/useCatalogQuery';
 import { useAppSelector } from '../../store/hooks';
+import { selectActiveBookId } from '../../store/settings/settingsSlice';
 import { SearchButton } from '../common/SearchButton';
 import { CustomWordsRow } from '../common/ShortcutRows';
 import { BookRow } from './BookRow';
@@ -22,7 +23,8 @@ import { BookRow } from './BookRow';
 const CATEGORY_OPTIONS = BOOK_CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
 
 export function LibraryScreen(): ReactElement {
-  const [category, setCategory] = useState<BookCategory>('jlpt');
+  const activeBook = useAppSelector((state) => selectBook(state, selectActiveBookId(state)));
+  const [category, setCategory] = useState(activeBook?.category ?? 'jlpt');
   return (
     <Screen isTab>
       <TabTopBar title="词库">

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Headword } from '../../components/Headword';
 import { JapaneseText } from '../../components/JapaneseText';
 import { Typography } from '../../components/Typography';
-import { getGloss, getHeadword, type StudyWord } from '../../domain/studyWord';
 import { useIsCompact } from '../../components/useIsCompact';
+import { getGloss, getHeadword, type StudyWord } from '../../domain/studyWord';
 import { ExampleSentence } from '../common/ExampleSentence';
 
 /** Unlike the study card, it has no speech button, which would interrupt the player. */

@@ -14,6 +14,7 @@ import {
   getChosenIndex,
   type PaperDraft,
 } from '../../domain/paperDraft';
+import { GuardedButton } from '../common/GuardedButton';
 import { getEndSectionLabel } from './paperLabels';
 
 interface SheetContent {
@@ -74,7 +75,11 @@ export function AnswerSheet({
   const footer = (
     <>
       <Button {...secondaryAction} variant="secondary" flex={1} />
-      <Button {...primaryAction} flex={1} />
+      {primaryAction === confirmAction ? (
+        <GuardedButton {...primaryAction} flex={1} />
+      ) : (
+        <Button {...primaryAction} flex={1} />
+      )}
     </>
   );
   return (

@@ -10,10 +10,10 @@ import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { selectAttempt, selectDraft } from '../../store/papers/paperSelectors';
 import { usePaperState } from '../../store/papers/usePaperState';
+import { useSectionExpiry } from '../common/useSectionExpiry';
 import { RunningSection } from './RunningSection';
 import { SectionPause } from './SectionPause';
 import { UnavailablePaper } from './UnavailablePaper';
-import { useSectionExpiry } from '../common/useSectionExpiry';
 
 /** Runs the existing draft of the paper, and is replaced by the result after submission. */
 export function PaperSessionScreen({

@@ -9,20 +9,20 @@ import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
+import { useIsCompact } from '../../components/useIsCompact';
 import { listQuestions, sumTimeMin } from '../../domain/paperDraft';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAttemptsOfPaper, selectDraft } from '../../store/papers/paperSelectors';
 import { draftRemoved } from '../../store/papers/papersSlice';
 import { startSection } from '../../store/papers/paperThunks';
 import { usePaperState } from '../../store/papers/usePaperState';
-import { useIsCompact } from '../../components/useIsCompact';
+import { useSectionExpiry } from '../common/useSectionExpiry';
 import { AttemptRows } from './AttemptRows';
 import { PaperCover } from './PaperCover';
 import { KIND_LABELS } from './paperLabels';
 import { PaperRules } from './PaperRules';
 import { SectionRows } from './SectionRows';
 import { UnavailablePaper } from './UnavailablePaper';
-import { useSectionExpiry } from '../common/useSectionExpiry';
 
 export function PaperStartScreen({ route }: StaticScreenProps<{ paperId: string }>): ReactElement {
   const { paperId } = route.params;

@@ -15,8 +15,8 @@ import { FailureView, StatusView } from '../../components/StatusView';
 import { TopBar } from '../../components/TopBar';
 import { VirtualList } from '../../components/VirtualList';
 import { usePaperCatalogQuery } from '../../store/papers/usePaperCatalogQuery';
-import { PaperRow } from './PaperRow';
 import { useSectionExpiry } from '../common/useSectionExpiry';
+import { PaperRow } from './PaperRow';
 
 const LEVEL_OPTIONS: Option<JlptLevel | null>[] = [
   { value: null, label: '全部' },

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { PaperQuestion } from '../../api/generated/types.gen';
 import { Touchable } from '../../components/Touchable';
-import { hasChineseOptions } from '../../domain/paperText';
 import { useIsCompact } from '../../components/useIsCompact';
+import { hasChineseOptions } from '../../domain/paperText';
 import { NumberMarker } from './NumberMarker';
 import { PaperText } from './PaperText';
 

@@ -93,11 +93,24 @@ describe('the answer sheet', () => {
     expect(screen.getByText('还有 1 题未作答')).toBeOnTheScreen();
   });
 
-  test('asks for confirmation when every question is answered', async () => {
+  async function answerEveryQuestion() {
     await startPaper();
     await chooseOption('あ');
     await pressButton('下一题');
     await chooseOption('あ');
+  }
+
+  test('is not confirmed by the second tap of a double tap', async () => {
+    await answerEveryQuestion();
+
+    await pressButton('结束本科目');
+    await pressButton('确认结束');
+
+    expect(screen.queryByText('休息一下')).toBeNull();
+  });
+
+  test('asks for confirmation when every question is answered', async () => {
+    await answerEveryQuestion();
 
     await pressButton('结束本科目');
 

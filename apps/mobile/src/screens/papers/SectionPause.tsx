@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Paper } from '../../api/generated/types.gen';
-import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -13,7 +12,7 @@ import { Typography } from '../../components/Typography';
 import type { PaperDraft } from '../../domain/paperDraft';
 import { useAppDispatch } from '../../store/hooks';
 import { startSection } from '../../store/papers/paperThunks';
-import { useTapGuard } from '../common/useTapGuard';
+import { GuardedButton } from '../common/GuardedButton';
 import { SectionRows } from './SectionRows';
 
 const HEADERS = {
@@ -29,7 +28,6 @@ interface SectionPauseProps {
 export function SectionPause({ paper, draft }: SectionPauseProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const guardTap = useTapGuard();
   const { icon, tone, title } = HEADERS[draft.hasPreviousSectionExpired ? 'expired' : 'ended'];
   return (
     <>
@@ -47,9 +45,9 @@ export function SectionPause({ paper, draft }: SectionPauseProps): ReactElement 
         <SectionRows paper={paper} draft={draft} />
       </ScreenBody>
       <ScreenFooter>
-        <Button
+        <GuardedButton
           label="开始下一科目"
-          onPress={() => guardTap(() => dispatch(startSection(paper)))}
+          onPress={() => dispatch(startSection(paper))}
           flex={1}
         />
       </ScreenFooter>

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 
 import type { WordBook } from '../../api/generated/types.gen';
 import { FeatureRow } from '../../components/FeatureRow';
+import { useIsCompact } from '../../components/useIsCompact';
 import { BOOK_CATEGORIES, CATEGORY_LABELS } from '../../domain/bookCategories';
 import { selectCatalog } from '../../store/content/contentSlice';
 import { useAppSelector } from '../../store/hooks';
-import { useIsCompact } from '../../components/useIsCompact';
 
 function describePremiumBooks(catalog: WordBook[]): string {
   const labels = BOOK_CATEGORIES.flatMap((category) =>

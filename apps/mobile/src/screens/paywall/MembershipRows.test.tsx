@@ -23,7 +23,7 @@ test('a free learner opens the Paywall', async () => {
   await renderApp();
   await pressAndWait('设置');
 
-  await pressAndWait(/未开通/);
+  await pressAndWait(/言叶会员/);
 
   expect(screen.getByText('开通言叶会员')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { MenuRow } from '../../components/Rows';
 import { isPurchaseInProgress } from '../../domain/purchase';
+import { selectUser } from '../../store/account/accountSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/premium/premiumSlice';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -19,6 +20,7 @@ export function MembershipRows(): ReactElement {
   const { colors } = useTheme();
   const isPremium = useAppSelector(selectIsPremium);
   const expiryText = useAppSelector(selectExpiryText);
+  const inactiveText = useAppSelector(selectUser) === null ? '未登录' : '未开通';
   const { status, startRequest } = usePurchaseFlow();
   const isInProgress = isPurchaseInProgress(status);
   const notice = isInProgress ? null : PURCHASE_NOTICES[status];
@@ -28,7 +30,7 @@ export function MembershipRows(): ReactElement {
         icon={Crown}
         title="言叶会员"
         description={expiryText}
-        value={isPremium || expiryText !== undefined ? undefined : '未开通'}
+        value={isPremium || expiryText !== undefined ? undefined : inactiveText}
         onPress={() => navigation.navigate('Paywall', {})}
       />
       <MenuRow

@@ -8,8 +8,8 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
-import type { Plan } from '../../services/billing';
 import { useIsCompact } from '../../components/useIsCompact';
+import type { Plan } from '../../services/billing';
 import { PURCHASE_NOTICES } from './purchaseNotices';
 import { PERIOD_LABELS, type PlansState } from './usePlans';
 

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { YEARLY_PRODUCT_ID } from '../../../dev/fakes/billing';
 import { buildCard } from '../../../dev/testing/builders';
 import { listSampleWords, startFakeTime } from '../../../dev/testing/device';
+import { expireSession } from '../../../dev/testing/paperSteps';
 import {
   BUY_LABEL,
   launchWithMembership,
@@ -11,7 +12,7 @@ import {
 } from '../../../dev/testing/premiumSteps';
 import { advanceTime, pressAndWait, restartApp } from '../../../dev/testing/renderApp';
 
-const LOCKED_NOTICE = '当前词书需要会员';
+const LOCKED_NOTICE = '会员已到期';
 
 /** The membership expires in 10 seconds. Three cards of the premium active book are due. */
 function launchBeforeExpiry() {
@@ -32,6 +33,12 @@ test('Home explains the locked active book without a restart', async () => {
   await advanceTime(60_000);
 
   expect(screen.getByText(LOCKED_NOTICE)).toBeOnTheScreen();
+});
+
+test('a member whose session expires is asked to sign in, not to pay', async () => {
+  await expireSession(await launchBeforeExpiry());
+
+  expect(screen.getByText('当前词书需要登录')).toBeOnTheScreen();
 });
 
 test('an open cached book locks', async () => {
@@ -59,7 +66,7 @@ test('the cards are kept, and are due again after a new purchase', async () => {
   await advanceTime(60_000);
   expect(screen.queryByText(/3 个待复习/)).toBeNull();
 
-  await pressAndWait('开通');
+  await pressAndWait('续费');
   await pressAndWait(BUY_LABEL);
 
   expect(screen.getByText(/3 个待复习/)).toBeOnTheScreen();

@@ -8,12 +8,12 @@ import { Metric, MetricPanel } from '../../components/Metric';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { Typography } from '../../components/Typography';
+import { useIsCompact } from '../../components/useIsCompact';
 import { formatCount } from '../../domain/formatting';
 import { CHALLENGE_DURATION_MS } from '../../domain/practiceQuestions';
 import { SECOND_MS } from '../../domain/time';
 import { useAppSelector } from '../../store/hooks';
 import { selectChallengeScores } from '../../store/records/recordSelectors';
-import { useIsCompact } from '../../components/useIsCompact';
 import { type PracticeSession, useCanStartRound } from './usePracticeSession';
 
 interface ChallengeIntroProps {

@@ -90,6 +90,15 @@ test('a word that fails twice and then matches has one wrong result', async () =
   });
 });
 
+test('a wrong pair that starts from a meaning counts against the word of that meaning', async () => {
+  const services = await openHubEntry('配对', sixWordSetup);
+
+  await pressButton('释义2');
+  await pressButton('単語1');
+
+  expect(await readStoredCard(services, '単語2')).toMatchObject({ wrongCount: 1 });
+});
+
 test('a wrong answer on a mastered card gives stage 6 in review', async () => {
   const services = await openHubEntry(
     '配对',

@@ -81,6 +81,6 @@ function MinimumNotice({
 function NothingDueNotice(): ReactElement {
   const nextReviewText = useAppSelector(selectNextReviewText);
   return (
-    <Notice icon={CircleCheck} tone="primary" title="现在没有要复习的词" message={nextReviewText} />
+    <Notice icon={CircleCheck} tone="primary" title="暂无待复习的词" message={nextReviewText} />
   );
 }

@@ -3,9 +3,9 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { fitFontSize } from '../../components/fitFontSize';
 import { Typography } from '../../components/Typography';
+import { useIsCompact } from '../../components/useIsCompact';
 import { getGloss, type StudyWord } from '../../domain/studyWord';
 import { GUTTER, TEXT_STYLES } from '../../theme/tokens';
-import { useIsCompact } from '../../components/useIsCompact';
 
 const { hero, display, large, heading } = TEXT_STYLES;
 

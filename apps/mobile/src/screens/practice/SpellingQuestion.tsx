@@ -6,12 +6,12 @@ import { JapaneseText } from '../../components/JapaneseText';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { PlainInput } from '../../components/TextField';
 import { Typography } from '../../components/Typography';
+import { useIsCompact } from '../../components/useIsCompact';
 import { isPlainKana } from '../../domain/kana';
 import type { RoundWords } from '../../domain/practicePool';
 import { findTypedSynonym } from '../../domain/practiceQuestions';
 import { checkSpelling, previewKana, type SpellingResult } from '../../domain/spelling';
 import { getHeadword, type StudyWord } from '../../domain/studyWord';
-import { useIsCompact } from '../../components/useIsCompact';
 import { useTapGuard } from '../common/useTapGuard';
 import { SpellingPrompt } from './SpellingPrompt';
 

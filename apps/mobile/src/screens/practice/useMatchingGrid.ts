@@ -34,9 +34,10 @@ export function useMatchingGrid(session: PracticeSession): MatchingGrid {
 
   function checkPair({ word, meaning }: MatchingRow): void {
     const isCorrect = word === meaning;
-    // The first attempt is the word's one result for this grid.
-    if (!session.answers.some((answer) => answer.word === word)) {
-      session.submitAnswer(word, isCorrect);
+    // The card that was tapped first is the question. Its first attempt is its one result.
+    const askedWord = selection.word === undefined ? meaning : word;
+    if (!session.answers.some((answer) => answer.word === askedWord)) {
+      session.submitAnswer(askedWord, isCorrect);
     }
     if (isCorrect) {
       setMatchedWords([...matchedWords, word]);

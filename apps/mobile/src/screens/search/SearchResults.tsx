@@ -4,9 +4,9 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo } from 'react';
 
+import { LiveText } from '../../components/LiveText';
 import { ScreenBody } from '../../components/Screen';
 import { StatusView } from '../../components/StatusView';
-import { LiveText } from '../../components/LiveText';
 import { VirtualList } from '../../components/VirtualList';
 import { formatCount } from '../../domain/formatting';
 import { searchEntries, type SearchEntry } from '../../domain/search';
@@ -22,7 +22,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   if (results.length === 0) {
     return (
       <ScreenBody>
-        <EmptyResults hasQuery={query !== ''} indexedCount={index.length} />
+        <EmptyResults query={query} indexedCount={index.length} />
       </ScreenBody>
     );
   }
@@ -48,11 +48,11 @@ function ResultRow({ entry: { words } }: { entry: SearchEntry }): ReactElement {
 }
 
 interface EmptyResultsProps {
-  hasQuery: boolean;
+  query: string;
   indexedCount: number;
 }
 
-function EmptyResults({ hasQuery, indexedCount }: EmptyResultsProps): ReactElement {
+function EmptyResults({ query, indexedCount }: EmptyResultsProps): ReactElement {
   const navigation = useNavigation();
   if (indexedCount === 0) {
     const openLibrary = (): void =>
@@ -66,13 +66,16 @@ function EmptyResults({ hasQuery, indexedCount }: EmptyResultsProps): ReactEleme
       />
     );
   }
-  if (!hasQuery) {
+  if (query === '') {
     const title = `在 ${formatCount(indexedCount)} 个词中搜索`;
     return <StatusView icon={Search} title={title} message="用简体字也能找到，比如“图书馆”" />;
   }
   return (
     <StatusView
-      action={{ label: '添加到我的单词', onPress: () => navigation.navigate('CustomWordForm', {}) }}
+      action={{
+        label: '添加到我的单词',
+        onPress: () => navigation.navigate('CustomWordForm', { searchQuery: query }),
+      }}
       icon={SearchX}
       title="没有找到这个词"
       message="只搜索已下载的词书和我的单词"

@@ -27,10 +27,15 @@ test('finds a custom word', async () => {
   expect(screen.getByText('さくら')).toBeOnTheScreen();
 });
 
-test('offers to add a word that is not found', async () => {
-  await searchWords('量子力学');
+test.each([
+  ['量子力学', '汉字'],
+  ['りょうし', '假名'],
+])('adding the missing word %s fills the field %s', async (query, expectedLabel) => {
+  await searchWords(query);
 
-  expect(screen.getByRole('button', { name: '添加到我的单词' })).toBeOnTheScreen();
+  await pressButton('添加到我的单词');
+
+  expect(screen.getByLabelText(expectedLabel)).toHaveDisplayValue(query);
 });
 
 test('clearing the query removes the results', async () => {

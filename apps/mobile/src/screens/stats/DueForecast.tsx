@@ -58,6 +58,11 @@ export function DueForecast(): ReactElement {
           );
         })}
       </View>
+      {totalCount > 0 && (
+        <Typography variant="caption" color="muted" className="text-center">
+          今天的数量包含稍后才到期的词
+        </Typography>
+      )}
     </StatsSection>
   );
 }

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
+import { LiveText } from '../../components/LiveText';
 import { Metric, MetricPanel } from '../../components/Metric';
 import { MonthGrid } from '../../components/MonthGrid';
 import { PeriodPager } from '../../components/PeriodPager';
-import { LiveText } from '../../components/LiveText';
 import { formatMonth, getMonthStart } from '../../domain/calendar';
 import { formatCount } from '../../domain/formatting';
 import { getPeriod } from '../../domain/period';

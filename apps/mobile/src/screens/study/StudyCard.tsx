@@ -8,13 +8,13 @@ import { FadeInView } from '../../components/FadeInView';
 import { Headword } from '../../components/Headword';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
+import { useIsCompact } from '../../components/useIsCompact';
 import { type Grade, isLearned } from '../../domain/scheduler';
 import { getHeadword, getSpokenText, type StudyItem } from '../../domain/studyWord';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectPreferences } from '../../store/settings/preferencesSlice';
 import { selectCard } from '../../store/study/studySelectors';
-import { useIsCompact } from '../../components/useIsCompact';
 import { useSpeech } from '../common/useSpeech';
 import { WordMeaning } from '../common/WordMeaning';
 import { WordReading } from '../common/WordReading';
@@ -47,7 +47,11 @@ export function StudyCard({ item, onGrade }: StudyCardProps): ReactElement {
       <ScreenBody>
         <View className={isCompact ? 'pt-0' : 'pt-8'}>
           <View className="items-center gap-2">
-            {isLearned(card) ? <Badge label="复习" /> : <Badge label="新词" tone="primary" />}
+            <View className="flex-row gap-2">
+              {isLearned(card) ? <Badge label="复习" /> : <Badge label="新词" tone="primary" />}
+              {/* A grammar pattern can recur with another meaning in a later lesson. */}
+              {word.lesson !== null && <Badge label={`第 ${word.lesson} 课`} />}
+            </View>
             <Headword text={getHeadword(word)} />
           </View>
           {isRevealed ? (

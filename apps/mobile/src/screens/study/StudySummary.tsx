@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge, type BadgeProps } from '../../components/Badge';
-import { Button } from '../../components/Button';
 import { Metric, MetricPanel } from '../../components/Metric';
 import { ResultHeader } from '../../components/ResultHeader';
 import { ScreenFooter } from '../../components/Screen';
@@ -19,7 +18,7 @@ import { selectNowMs } from '../../store/clock/clockSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectDailyTask, selectNextReviewText } from '../../store/study/dailyTask';
 import type { RecordedAnswer } from '../../store/study/studyThunks';
-import { useTapGuard } from '../common/useTapGuard';
+import { GuardedButton } from '../common/GuardedButton';
 import { WordLink } from '../common/WordLink';
 
 const GRADE_BADGES: Record<Grade, Omit<BadgeProps, 'label'>> = {
@@ -35,21 +34,19 @@ interface StudySummaryProps {
 
 export function StudySummary({ answers, onNextGroup }: StudySummaryProps): ReactElement {
   const navigation = useNavigation();
-  const guardTap = useTapGuard();
   const task = useAppSelector(selectDailyTask);
   const nextReviewText = useAppSelector(selectNextReviewText);
   const remainingCount = task.status === 'pending' ? task.dueCount + task.newCount : 0;
+  const isTaskCompleted = remainingCount === 0 && task.status !== 'bookUnavailable';
   const activity = sumActivities(answers.map((answer) => answer.activity));
   const answersByDueTime = [...answers].sort(
     (first, second) => Date.parse(first.card.dueAt) - Date.parse(second.card.dueAt),
   );
 
-  const closeSummary = (): void => guardTap(navigation.goBack);
-
   const header = (
     <View className="gap-5 pt-2">
       <ResultHeader
-        title={remainingCount > 0 ? `这一组学了\n${answers.length} 个词` : '今天的任务\n完成了'}
+        title={isTaskCompleted ? '今天的任务\n完成了' : `这一组学了\n${answers.length} 个词`}
         caption={remainingCount > 0 ? `今天还剩 ${formatCount(remainingCount)} 个` : nextReviewText}
         correctCount={activity.correct}
         totalCount={activity.total}
@@ -73,22 +70,20 @@ export function StudySummary({ answers, onNextGroup }: StudySummaryProps): React
       />
       {remainingCount > 0 ? (
         <ScreenFooter>
-          <Button label="完成" variant="secondary" onPress={closeSummary} flex={1} />
-          <Button label="再来一组" onPress={() => guardTap(onNextGroup)} flex={2} />
+          <GuardedButton label="完成" variant="secondary" onPress={navigation.goBack} flex={1} />
+          <GuardedButton label="再来一组" onPress={onNextGroup} flex={2} />
         </ScreenFooter>
       ) : (
         <ScreenFooter>
           {answers.some(({ grade }) => grade === 'dontKnow') && (
-            <Button
+            <GuardedButton
               label="练习错词"
               variant="secondary"
-              onPress={() =>
-                guardTap(() => navigation.dispatch(StackActions.replace('WrongWords')))
-              }
+              onPress={() => navigation.dispatch(StackActions.replace('WrongWords'))}
               flex={1}
             />
           )}
-          <Button label="完成" onPress={closeSummary} flex={2} />
+          <GuardedButton label="完成" onPress={navigation.goBack} flex={2} />
         </ScreenFooter>
       )}
     </>

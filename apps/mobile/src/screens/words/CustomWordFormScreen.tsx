@@ -12,7 +12,12 @@ import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { useSnackbar } from '../../components/Snackbar';
 import { TopBar } from '../../components/TopBar';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { createDraft, getDuplicateKey, type WordContent } from '../../domain/customWord';
+import {
+  createDraft,
+  createDraftFromQuery,
+  getDuplicateKey,
+  type WordContent,
+} from '../../domain/customWord';
 import { getHeadword } from '../../domain/studyWord';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
 import { selectCustomWords } from '../../store/records/recordSelectors';
@@ -29,7 +34,7 @@ import { useDiscardGuard } from './useDiscardGuard';
 
 export function CustomWordFormScreen({
   route,
-}: StaticScreenProps<{ wordId?: string }>): ReactElement {
+}: StaticScreenProps<{ wordId?: string; searchQuery?: string }>): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const store = useAppStore();
@@ -41,7 +46,9 @@ export function CustomWordFormScreen({
   const [addedCount, setAddedCount] = useState(0);
   const form = useForm({
     resolver: zodResolver(customWordSchema),
-    defaultValues: createDraft(editedWord),
+    defaultValues: editedWord
+      ? createDraft(editedWord)
+      : createDraftFromQuery(route.params.searchQuery ?? ''),
     // Uncommitted IME text is not kana yet.
     reValidateMode: 'onSubmit',
   });
@@ -73,7 +80,7 @@ export function CustomWordFormScreen({
 
   function saveAndContinue(content: WordContent): void {
     dispatch(addCustomWords([content]));
-    form.reset();
+    form.reset(createDraft());
     setAddedCount(addedCount + 1);
   }
 

@@ -20,8 +20,8 @@ import {
   selectSortedCustomWords,
 } from '../../store/words/customWordSelectors';
 import { SearchButton } from '../common/SearchButton';
-import { WordLink } from '../common/WordLink';
 import { useWordExport } from '../common/useWordExport';
+import { WordLink } from '../common/WordLink';
 
 export function CustomWordsScreen(): ReactElement {
   const navigation = useNavigation();

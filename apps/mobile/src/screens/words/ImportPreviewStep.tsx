@@ -14,6 +14,7 @@ import type { WordTable } from '../../domain/import/wordTable';
 import { useAppSelector } from '../../store/hooks';
 import { selectDuplicateKeys } from '../../store/words/customWordSelectors';
 import { buildImportPreview, type ImportPreview } from '../../store/words/importPreview';
+import { GuardedButton } from '../common/GuardedButton';
 import { ColumnPicker } from './ColumnPicker';
 import { ImportRow } from './ImportRow';
 
@@ -51,7 +52,7 @@ export function ImportPreviewStep({
       />
       <ScreenFooter>
         <Button label="返回修改" variant="secondary" onPress={onEdit} flex={1} />
-        <Button
+        <GuardedButton
           label={newRows.length === 0 ? '导入' : `导入 ${formatCount(newRows.length)} 个单词`}
           isDisabled={newRows.length === 0}
           onPress={() => onImport(newRows.map((row) => row.word))}

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCustomWord } from '../../../dev/testing/builders';
 import { type DeviceSetup, readStoredState, startFakeTime } from '../../../dev/testing/device';
-import { pressButton, pressControl, typeText } from '../../../dev/testing/renderApp';
+import {
+  pressAfterDelay,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../../dev/testing/renderApp';
 import { openCustomWords, readCustomWords } from '../../../dev/testing/wordSteps';
 import { selectDueItems } from '../../store/study/studySelectors';
 
@@ -22,7 +27,7 @@ beforeEach(startFakeTime);
 test('imported words are due at once, in the pasted order', async () => {
   const services = await previewText('ねこ，猫\nいぬ，狗\nとり，鸟');
 
-  await pressButton('导入 3 个单词');
+  await pressAfterDelay('导入 3 个单词');
 
   const dueItems = selectDueItems(await readStoredState(services));
   expect(dueItems.map(({ word }) => word.kana)).toEqual(['ねこ', 'いぬ', 'とり']);
@@ -39,7 +44,7 @@ test('the preview gives the reason for each skipped row', async () => {
 test('invalid and duplicate rows are not stored', async () => {
   const services = await previewText(MIXED_ROWS, setupWithWord);
 
-  await pressButton('导入 1 个单词');
+  await pressAfterDelay('导入 1 个单词');
 
   const words = await readCustomWords(services);
   expect(words.map((word) => word.kana).sort()).toEqual(['いぬ', 'さくら']);
@@ -47,7 +52,7 @@ test('invalid and duplicate rows are not stored', async () => {
 
 test('undo removes only the imported words', async () => {
   const services = await previewText(MIXED_ROWS, setupWithWord);
-  await pressButton('导入 1 个单词');
+  await pressAfterDelay('导入 1 个单词');
 
   await pressButton('撤销');
 
@@ -59,7 +64,7 @@ test('the learner can correct an ambiguous column', async () => {
 
   await pressButton('释义，第 3 列');
   await pressControl('radio', '第 1 列（信）');
-  await pressButton('导入 1 个单词');
+  await pressAfterDelay('导入 1 个单词');
 
   expect(await readCustomWords(services)).toMatchObject([{ kanji: '手紙', meaningZh: '信' }]);
 });

@@ -4,7 +4,7 @@ import { selectCards } from '../records/recordSelectors';
 import type { RootState } from '../rootReducer';
 import { selectDueItems } from '../study/studySelectors';
 import { selectBookProgress } from './contentSelectors';
-import { selectBookContent, selectBookDownload } from './contentSlice';
+import { selectBook, selectBookContent, selectBookDownload } from './contentSlice';
 import { downloadBook, downloadRequiredBooks, refreshCatalog } from './contentThunks';
 
 const firstWords = buildWords(3);
@@ -87,6 +87,15 @@ test('pages of two versions are never combined', async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(countCachedWords(await readStoredState(services))).toBe(3);
+});
+
+test('a version that is newer than the catalog refreshes the catalog', async () => {
+  const { services, store } = await createOutdatedDevice();
+  services.inMemoryServer.publishBook(buildBook(buildWords(7)));
+
+  await store.dispatch(downloadBook('test-book'));
+
+  expect(selectBook(store.getState(), 'test-book')?.wordCount).toBe(7);
 });
 
 test('a full disk fails the download with its own code', async () => {

@@ -11,6 +11,7 @@ import {
   bookContentLoaded,
   catalogLoaded,
   downloadChanged,
+  selectBook,
 } from './contentSlice';
 
 const CATALOG_CACHE_KEY = 'catalog';
@@ -105,6 +106,9 @@ export function downloadBook(
         dispatch(bookContentLoaded(content));
       } else {
         reportFailure('cache_write_failed');
+      }
+      if (version !== selectBook(getState(), bookId)?.version) {
+        await dispatch(refreshCatalog());
       }
     } catch (error) {
       reportFailure(toRequestFailure(error).code);

@@ -16,7 +16,7 @@ function buildFocusEndNotification(timer: PomodoroTimer): NotificationContent | 
   }
   return {
     title: '专注结束',
-    body: `已专注 ${timer.settings.focusMin} 分钟，休息 ${getBreakMin(timer)} 分钟吧。`,
+    body: `已专注 ${timer.settings.focusMin} 分钟，休息 ${getBreakMin(timer)} 分钟吧`,
     triggerAtMs: timer.endsAtMs,
     repeatsDaily: false,
   };
@@ -30,8 +30,8 @@ function buildBreakEndNotification(timer: PomodoroTimer): NotificationContent | 
   return {
     title: '休息结束',
     body: isLastRound(breakTimer)
-      ? '这一组专注完成了，随时可以再来一组。'
-      : `准备好了就开始第 ${breakTimer.round + 1} 轮吧。`,
+      ? '这一组专注完成了，随时可以再来一组'
+      : `准备好了就开始第 ${breakTimer.round + 1} 轮吧`,
     triggerAtMs: breakTimer.endsAtMs,
     repeatsDaily: false,
   };
@@ -43,7 +43,7 @@ function buildReminder(time: string | null, nowMs: number): NotificationContent 
   }
   return {
     title: '该背单词了',
-    body: '花几分钟，看看今天的新词和复习。',
+    body: '花几分钟，看看今天的新词和复习',
     triggerAtMs: calculateNextReminderMs(time, nowMs),
     repeatsDaily: true,
   };

@@ -1,11 +1,12 @@
 import type { Card, Word } from '../../api/generated/types.gen';
-import type { RemainingWork } from '../../domain/examPlan';
+import { findRequiredGoal, type RemainingWork } from '../../domain/examPlan';
 import { isLearned } from '../../domain/scheduler';
 import { getBookPlan } from '../../domain/settings';
 import { calculateStreak } from '../../domain/streak';
 import { groupLogsByDate, sumActivities } from '../../domain/studyLog';
 import {
   buildStudyQueue,
+  countAnsweredWords,
   countIntroducedWords,
   findNextDueAt,
   joinCardsWithWords,
@@ -59,6 +60,12 @@ export const selectNextDueAt = createSelector(
   findNextDueAt,
 );
 
+/** Each word once, whether it was answered in study or in practice. */
+export const selectAnsweredTodayCount = createSelector(
+  [selectCards, selectToday],
+  countAnsweredWords,
+);
+
 export const selectIntroducedTodayCount = createSelector(
   [selectCards, selectWordsById, selectToday],
   countIntroducedWords,
@@ -88,6 +95,15 @@ export const selectRemainingWork = createSelector(
     upcomingCount: upcomingWords.length,
     introducedTodayCount,
   }),
+);
+
+/** The daily goal that meets the book's target date; null without a date that can be met. */
+export const selectPlannedGoal = createSelector(
+  [
+    selectRemainingWork,
+    (state: RootState, bookId: string) => getBookPlan(selectSettings(state), bookId).targetDate,
+  ],
+  (work, targetDate) => (targetDate === null ? null : findRequiredGoal(work, targetDate)),
 );
 
 /** The new words that remain of today's goal. */
