@@ -3,12 +3,15 @@
 import gc
 from importlib import import_module
 
-from config.environment import get_integer, get_string
+from config.environment import DEFAULT_WORKER_COUNT, get_integer, get_string
 
 wsgi_app = "config.asgi:application"
 worker_class = "config.workers.AsgiWorker"
-workers = get_integer("WEB_CONCURRENCY", 2)
+workers = get_integer("WEB_CONCURRENCY", DEFAULT_WORKER_COUNT)
 bind = f"{get_string('API_HOST', '127.0.0.1')}:{get_integer('API_PORT', 8000)}"
+
+# Lets Linux spread connections evenly. On a shared socket, one worker accepts most of them.
+reuse_port = True
 
 # X-Forwarded-For and X-Forwarded-Proto are ignored unless the peer is one of these addresses.
 forwarded_allow_ips = get_string("TRUSTED_PROXY_IPS", "")

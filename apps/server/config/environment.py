@@ -9,6 +9,8 @@ from dotenv import load_dotenv
 BASE_DIR = Path(__file__).resolve().parent.parent
 # A shorter signing key can be recovered from any token by an offline search.
 MIN_SECRET_LENGTH = 32
+# The cap keeps the workers' connection pools under PostgreSQL's default of 100 connections.
+DEFAULT_WORKER_COUNT = min(os.cpu_count() or 1, 8)
 
 load_dotenv(BASE_DIR / ".env")
 

@@ -16,6 +16,9 @@ import type { RootState } from '../rootReducer';
 import { selectActiveBookId } from '../settings/settingsSlice';
 import { selectDueItems, selectLearnedItems, selectWrongItems } from '../study/studySelectors';
 
+/** Twice the questions of the longest challenge. */
+const PADDING_WORD_COUNT = 300;
+
 const selectActiveBookItems = createSelector(
   [selectLearnedItems, selectActiveBookId],
   (items, bookId) => items.filter(({ card }) => !card.isCustom && card.bookId === bookId),
@@ -53,7 +56,7 @@ export const selectModeStatuses = createSelector(
   },
 );
 
-/** The learned words outside `poolItems`, those of the active book first. */
+/** Learned words outside `poolItems`, those of the active book first. */
 function selectPaddingWords(state: RootState, poolItems: StudyItem[]): StudyWord[] {
   const activeBookId = selectActiveBookId(state);
   const poolCards = new Set(poolItems.map(({ card }) => card));
@@ -61,6 +64,7 @@ function selectPaddingWords(state: RootState, poolItems: StudyItem[]): StudyWord
     .concat(
       selectLearnedItems(state).filter(({ card }) => card.isCustom || card.bookId !== activeBookId),
     )
+    .slice(0, poolItems.length + PADDING_WORD_COUNT)
     .filter(({ card }) => !poolCards.has(card))
     .map(({ word }) => word);
 }
