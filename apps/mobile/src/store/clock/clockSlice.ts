@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { toLocalDate } from '../../domain/time';
 import { createSelector } from '../createSelector';
+import { recordsEdited } from '../records/recordsSlice';
 
 /** The time that selectors use; at most a minute old. Thunks read `services.clock` instead. */
 const clockSlice = createSlice({
@@ -9,6 +10,9 @@ const clockSlice = createSlice({
   initialState: { nowMs: 0 },
   reducers: {
     clockTicked: (_state, action: PayloadAction<number>) => ({ nowMs: action.payload }),
+  },
+  extraReducers(builder) {
+    builder.addCase(recordsEdited, (_state, action) => ({ nowMs: action.payload.nowMs }));
   },
   selectors: {
     selectNowMs: (state) => state.nowMs,

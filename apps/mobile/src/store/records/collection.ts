@@ -3,7 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { type CollectionRecord, getRecordId } from '../../domain/records';
 
 /** Part of the stored format, as is `getShardIndex`: changing either needs a migration. */
-const SHARD_COUNT = 256;
+const SHARD_COUNT = 512;
 
 /**
  * Records partitioned by a hash of their id. Each shard has its own storage key, so one change

@@ -7,10 +7,9 @@ import {
   stampLocalEdit,
   type Stored,
 } from '../../domain/records';
-import { clockTicked } from '../clock/clockSlice';
 import type { AppThunk } from '../types';
 import { type Collection, findRecord } from './collection';
-import { recordsStored } from './recordsSlice';
+import { recordsEdited } from './recordsSlice';
 
 const createHexDigits = customAlphabet('0123456789abcdef');
 const createVariantDigit = customAlphabet('89ab', 1);
@@ -41,9 +40,9 @@ export function saveRecords(batch: RecordBatch): AppThunk {
       );
     }
 
-    dispatch(clockTicked(nowMs));
     dispatch(
-      recordsStored({
+      recordsEdited({
+        nowMs,
         customWords: stampEdits(records.customWords, batch.customWords),
         cards: stampEdits(records.cards, batch.cards),
         studyLogs: stampEdits(records.studyLogs, batch.studyLogs),

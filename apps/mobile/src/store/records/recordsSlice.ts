@@ -17,6 +17,9 @@ const initialState: RecordsState = {
 /** Stores the records as given. A local edit goes through `saveRecords` instead. */
 export const recordsStored = createAction<StoredRecordBatch>('records/stored');
 
+/** A local edit, with the device time at which it was made. */
+export const recordsEdited = createAction<StoredRecordBatch & { nowMs: number }>('records/edited');
+
 /** Only deleted custom words and their cards are ever removed. */
 export const recordsRemoved = createAction<{ customWordIds?: string[]; cardIds?: string[] }>(
   'records/removed',
@@ -24,7 +27,7 @@ export const recordsRemoved = createAction<{ customWordIds?: string[]; cardIds?:
 
 /** A plain reducer: `createSlice` would make Immer traverse and freeze every record. */
 export function recordsReducer(state = initialState, action: UnknownAction): RecordsState {
-  if (recordsStored.match(action)) {
+  if (recordsStored.match(action) || recordsEdited.match(action)) {
     const batch = action.payload;
     return {
       customWords: upsertRecords(state.customWords, batch.customWords),
