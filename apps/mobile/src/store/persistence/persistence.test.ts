@@ -59,7 +59,7 @@ test('a launch rewrites no record', async () => {
 test('a card stored by format version 1 is found in its shard', async () => {
   const progressStorage = createFakeStorage();
   progressStorage.setItem('_persist', '{"version":1}');
-  progressStorage.setItem('cards/187', '[{"wordId":"jlpt-n5:0a1b2c3d4e5f","stage":4}]');
+  progressStorage.setItem('cards/443', '[{"wordId":"jlpt-n5:0a1b2c3d4e5f","stage":4}]');
 
   const state = await readStoredState(createFakeServices({ progressStorage }));
 
@@ -70,7 +70,7 @@ test.each([
   ['invalid JSON in a shard', 'cards/0', '[{"wordId":'],
   ['a shard that is not an array', 'cards/0', '{}'],
   ['invalid JSON in a slice', 'settings', '{'],
-  ['a version whose migration throws', '_persist', '{"version":99}'],
+  ['a newer format version', '_persist', '{"version":99}'],
 ])('%s fails the launch and overwrites nothing', async (_description, key, value) => {
   const { services } = await createDevice({ cards: [buildCard(word)] });
   services.progressStorage.setItem(key, value);
