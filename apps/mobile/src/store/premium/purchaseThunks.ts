@@ -1,5 +1,6 @@
 import { fetchEntitlement } from '../../api/billing';
 import type { StoreOutcome } from '../../domain/purchase';
+import { StoreUnavailableError } from '../../services/billing';
 import type { AppThunk } from '../types';
 import { readUnresolvedBuyerId, writeUnresolvedBuyerId } from './buyerStorage';
 import { queueReceipt } from './entitlementThunks';
@@ -21,7 +22,13 @@ export function purchasePlan(productId: string, buyerId: string): AppThunk<Promi
     // The app can be killed after the store has charged and before `purchase` resolves.
     const previousBuyerId = readUnresolvedBuyerId(services);
     writeUnresolvedBuyerId(services, buyerId);
-    const result = await services.billing.purchase(productId);
+    const result = await services.billing.purchase(productId).catch((error: unknown) => {
+      // After any other error the store may have charged `buyerId`.
+      if (error instanceof StoreUnavailableError) {
+        writeUnresolvedBuyerId(services, previousBuyerId);
+      }
+      throw error;
+    });
     switch (result.outcome) {
       case 'success':
         dispatch(queueReceipt(result.entitlement, buyerId));

@@ -137,13 +137,21 @@ describe('a receipt', () => {
     });
   });
 
-  test('is polled until it is verified, and then removed', async () => {
+  test('is polled until it is verified', async () => {
     const device = await startUpdates();
 
     await purchaseYearlyPlan(device);
     await advanceTime(60_000);
 
     expect(countRequests(device.services, RECEIPTS_PATH)).toBe(2);
+  });
+
+  test('is removed once it is verified', async () => {
+    const device = await startUpdates();
+
+    await purchaseYearlyPlan(device);
+    await advanceTime(60_000);
+
     expect(device.store.getState().premium.storedReceipt).toBeNull();
   });
 
@@ -280,17 +288,21 @@ describe('a purchase that a kill interrupted', () => {
   });
 });
 
-test("a cancelled purchase does not take over another account's pending purchase", async () => {
-  const device = await startUpdates();
-  const { billing } = device.services;
-  billing.setOutcome('pending');
-  await purchaseYearlyPlan(device);
-  await switchAccount(device, OTHER_EMAIL);
-  billing.setOutcome('cancelled');
-  await purchaseYearlyPlan(device);
-  billing.completePendingPurchase();
+test.each(['cancelled', 'failed', 'unavailable'] as const)(
+  "a purchase with the outcome %s keeps the buyer of another account's pending purchase",
+  async (outcome) => {
+    const device = await startUpdates();
+    const { billing } = device.services;
+    billing.setOutcome('pending');
+    await purchaseYearlyPlan(device);
+    await switchAccount(device, OTHER_EMAIL);
+    billing.setOutcome(outcome);
+    await Promise.allSettled([purchaseYearlyPlan(device)]);
 
-  await returnToForeground(device.services);
+    billing.setOutcome('success');
+    billing.completePendingPurchase();
+    await returnToForeground(device.services);
 
-  expect(countRequests(device.services, RECEIPTS_PATH)).toBe(0);
-});
+    expect(countRequests(device.services, RECEIPTS_PATH)).toBe(0);
+  },
+);
