@@ -65,14 +65,25 @@ test('the refreshed tokens are saved to the keychain', async () => {
   expect(tokenStorage.tokens?.accessToken).toBe(inMemoryServer.requests.at(-1)?.accessToken);
 });
 
-test('protocol 11: a rejected refresh signs out and clears the keychain', async () => {
-  const device = await createDeviceWithExpiredToken();
-  device.services.inMemoryServer.expireTokens('refresh');
+describe('protocol 11: a rejected refresh', () => {
+  async function createDeviceAfterRejectedRefresh() {
+    const device = await createDeviceWithExpiredToken();
+    device.services.inMemoryServer.expireTokens('refresh');
+    await requestEntitlement(device);
+    return device;
+  }
 
-  await requestEntitlement(device);
+  test('signs out', async () => {
+    const { store } = await createDeviceAfterRejectedRefresh();
 
-  expect(selectSignOutReason(device.store.getState())).toBe('sessionExpired');
-  expect(device.services.tokenStorage.tokens).toBeNull();
+    expect(selectSignOutReason(store.getState())).toBe('sessionExpired');
+  });
+
+  test('clears the keychain', async () => {
+    const { services } = await createDeviceAfterRejectedRefresh();
+
+    expect(services.tokenStorage.tokens).toBeNull();
+  });
 });
 
 test('protocol 11: a second 401 after a successful refresh signs out', async () => {

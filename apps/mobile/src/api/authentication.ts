@@ -27,7 +27,7 @@ function formatAuthorization({ accessToken }: AuthTokens): string {
 }
 
 /**
- * Makes `api` send the access token, and answer a 401 with one shared refresh and one retry. A
+ * Makes `api` send the access token, and handle a 401 with one shared refresh and one retry. A
  * request whose session has ended rejects with `SessionEndedError`, whatever the server responded.
  */
 export function authenticateRequests(

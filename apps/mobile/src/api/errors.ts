@@ -30,7 +30,7 @@ export function toRequestFailure(error: unknown): RequestFailure {
   if (error.response === undefined) {
     return { status: null, code: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline' };
   }
-  // A proxy in front of the server answers without the API's error body.
+  // A proxy in front of the server responds without the API's error body.
   const body = zApiError.safeParse(error.response.data).data ?? { code: 'server_error' };
   return { ...body, status: error.response.status };
 }

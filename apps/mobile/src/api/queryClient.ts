@@ -13,7 +13,7 @@ export function isRetryAllowed(retryCount: number, error: unknown): boolean {
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // An offline request fails instead of pausing, so that screens can say why they wait.
+      // An offline request fails instead of pausing, so that screens show their error state.
       queries: { networkMode: 'always', retry: isRetryAllowed },
       mutations: { networkMode: 'always' },
     },

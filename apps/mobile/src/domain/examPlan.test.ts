@@ -24,14 +24,14 @@ describe('findRequiredGoal', () => {
 describe('forecastWorkload', () => {
   const input = { cards: [], upcomingCount: 0, dailyNewGoal: 10, dayCount: 3, nowMs: NOW_MS };
 
-  test('new words return daily in their first days: 0, 10 and 20 reviews', () => {
+  test('new words are due daily in their first days: 0, 10 and 20 reviews', () => {
     expect(forecastWorkload({ ...input, upcomingCount: 30 })).toEqual({
       dailyReviewCount: 10,
       dailyMinutes: 5,
     });
   });
 
-  test('of 100 cards due at stage 8, only the 10 forgotten ones return the next day', () => {
+  test('of 100 cards due at stage 8, only the 10 lapses are due the next day', () => {
     const cards = buildWords(100).map((word) => buildCard(word, { stage: 8 }));
 
     expect(forecastWorkload({ ...input, cards, dayCount: 2 }).dailyReviewCount).toBe(55);

@@ -1,5 +1,6 @@
 import { toHiragana, toKatakana, toRomaji } from 'wanakana';
 
+export const KANA_PATTERN = /[ぁ-ゖァ-ヺ]/;
 const PLAIN_KANA_PATTERN = /^[ぁ-ゖゝゞァ-ヺーヽヾ・]+$/;
 const KATAKANA_TO_HIRAGANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
 

@@ -1,6 +1,6 @@
 import type { PaperQuestion } from '../api/generated/types.gen';
+import { KANA_PATTERN } from './kana';
 
-const KANA_PATTERN = /[ぁ-ゖァ-ヺ]/;
 const MEANING_INSTRUCTION_PATTERN = /意思|含义|释义|词义|中文/;
 /** These instructions mention a meaning, but ask for a Japanese word. */
 const JAPANESE_INSTRUCTION_PATTERN = /[相接]近|相同|相反|写法|日[语文]/;
@@ -38,7 +38,7 @@ export function splitQuotedSpans(text: string): TextSpan[] {
 }
 
 /**
- * A paper does not state the language of its options, and kanji alone cannot tell it. Options are
+ * A paper does not state the language of its options, and kanji alone are ambiguous. Options are
  * Chinese when the instruction asks for a meaning and at most one of them cites kana.
  */
 export function hasChineseOptions({ stem, options }: PaperQuestion): boolean {

@@ -45,11 +45,11 @@ describe('advanceTimer', () => {
     expect(advanceTimer(firstFocus, 25 * MINUTE_MS - 1)).toBe(firstFocus);
   });
 
-  test('the break starts by itself at the deadline', () => {
+  test('the break starts automatically at the deadline', () => {
     expect(firstBreak).toMatchObject({ phase: 'break', endsAtMs: 1_800_000 });
   });
 
-  test('a break that is noticed late still starts at the end of focus', () => {
+  test('a late call still starts the break at the deadline', () => {
     expect(advanceTimer(firstFocus, 28 * MINUTE_MS)).toMatchObject({ endsAtMs: 1_800_000 });
   });
 
@@ -73,9 +73,9 @@ describe('advanceTimer', () => {
     const timesMs = fc.array(fc.nat(200 * MINUTE_MS), { minLength: 1 });
     fc.assert(
       fc.property(timesMs, (times) => {
-        const stepwise = times.reduce((timer, nowMs) => advanceTimer(timer, nowMs), firstFocus);
+        const steppedTimer = times.reduce((timer, nowMs) => advanceTimer(timer, nowMs), firstFocus);
 
-        expect(stepwise).toEqual(advanceTimer(firstFocus, Math.max(...times)));
+        expect(steppedTimer).toEqual(advanceTimer(firstFocus, Math.max(...times)));
       }),
       { seed: 1 },
     );

@@ -34,8 +34,12 @@ function listOptionHeadwords(round: RoundWords) {
 describe('hasConflict', () => {
   test.each([
     ['a sense', discussion, dispute],
-    ['a sense but for 的', { kana: 'あらた', meaningZh: '新' }, { meaningZh: '新的' }],
-    ['a sense but for a note', { kana: 'つま', meaningZh: '（谦称）妻子' }, { meaningZh: '妻子' }],
+    ['a sense except for 的', { kana: 'あらた', meaningZh: '新' }, { meaningZh: '新的' }],
+    [
+      'a sense except for a note',
+      { kana: 'つま', meaningZh: '（谦称）妻子' },
+      { meaningZh: '妻子' },
+    ],
     [
       'kanji',
       { kanji: '上手', kana: 'じょうず' },
@@ -69,7 +73,7 @@ describe('hasConflict', () => {
 });
 
 describe('buildMatchingGrid', () => {
-  test('a conflicting word gives way to the next word of the pool', () => {
+  test('a conflicting word is replaced by the next word of the pool', () => {
     expect(listGridHeadwords(buildRound([discussion, dispute, ...buildWords(6)]))).toEqual([
       '単語1',
       '単語2',
@@ -97,7 +101,7 @@ describe('buildMatchingGrid', () => {
 });
 
 describe('buildChallengeQuestion', () => {
-  test('a pool without 4 compatible words borrows from the book', () => {
+  test('a pool without 4 compatible words takes distractors from the book', () => {
     const round = buildRound([discussion, dispute, ...buildWords(2)], { bookWords: buildWords(3) });
 
     expect(listOptionHeadwords(round)).toEqual(['単語1', '単語2', '単語3', '議論']);
@@ -115,7 +119,7 @@ describe('buildChallengeQuestion', () => {
     expect(listOptionHeadwords(round)).toEqual(['いく', 'くる', 'のむ', 'みる']);
   });
 
-  test('a near-synonym is no distractor while other words remain', () => {
+  test('a near-synonym is not a distractor while other words remain', () => {
     const poolWords = [
       buildWord({ kana: 'おもいきる', meaningZh: '彻底放弃' }),
       buildWord({ kana: 'あきらめる', meaningZh: '放弃' }),
@@ -158,7 +162,7 @@ describe('for any pool', () => {
   const seeds = fc.integer({ min: 1, max: 1_000_000 });
   const parameters = { seed: 20_270_108, numRuns: 300 };
 
-  function countRightAnswers(word: StudyWord, options: StudyWord[]) {
+  function countCorrectOptions(word: StudyWord, options: StudyWord[]) {
     const senses = word.meaningZh.split('；');
     return options.filter(
       (option) =>
@@ -166,7 +170,7 @@ describe('for any pool', () => {
     ).length;
   }
 
-  test('a question has exactly one right answer', () => {
+  test('a question has exactly one correct option', () => {
     fc.assert(
       fc.property(rounds, fc.nat(50), seeds, (round, questionIndex, seed) => {
         const { word, options } = buildChallengeQuestion(
@@ -174,18 +178,18 @@ describe('for any pool', () => {
           questionIndex,
           createSeededRandom(seed),
         );
-        expect(countRightAnswers(word, options)).toBe(1);
+        expect(countCorrectOptions(word, options)).toBe(1);
       }),
       parameters,
     );
   });
 
-  test('each word of a grid has exactly one right meaning', () => {
+  test('each word of a grid has exactly one correct meaning', () => {
     fc.assert(
       fc.property(rounds, seeds, (round, seed) => {
         const rows = buildMatchingGrid(round, createSeededRandom(seed));
         const meanings = rows.map((row) => row.meaning);
-        expect(new Set(rows.map(({ word }) => countRightAnswers(word, meanings)))).toEqual(
+        expect(new Set(rows.map(({ word }) => countCorrectOptions(word, meanings)))).toEqual(
           new Set([1]),
         );
       }),
@@ -209,7 +213,7 @@ describe('spelling', () => {
     expect(findTypedSynonym('ronsou', discussion, buildRound([discussion, dispute]))).toBe(dispute);
   });
 
-  test('a word of the pool with another sense is no synonym', () => {
+  test('a word of the pool with another sense is not a synonym', () => {
     expect(
       findTypedSynonym('ねこ', discussion, buildRound([discussion, buildWord()])),
     ).toBeUndefined();

@@ -61,7 +61,7 @@ export function findTypedSynonym(
   word: StudyWord,
   { poolWords, paddingWords }: RoundWords,
 ): StudyWord | undefined {
-  // The substring test spares most words the regular expressions of `hasSharedSense`.
+  // The substring filter excludes most words before the slower `hasSharedSense`.
   const sensePrefixes = listSenseKeys(word).map((key) => key.charAt(0));
   return poolWords
     .concat(paddingWords)
@@ -87,9 +87,12 @@ function rankDistractors(
   getRandom: () => number,
 ): StudyWord[] {
   const wordClass = getWordClass(word);
-  const shuffled = shuffleItems(candidates.slice(0, MAX_DISTRACTOR_CANDIDATE_COUNT), getRandom);
-  const sameClassWords = shuffled.filter((candidate) => getWordClass(candidate) === wordClass);
-  return [...new Set([...sameClassWords, ...shuffled])];
+  const shuffledWords = shuffleItems(
+    candidates.slice(0, MAX_DISTRACTOR_CANDIDATE_COUNT),
+    getRandom,
+  );
+  const sameClassWords = shuffledWords.filter((candidate) => getWordClass(candidate) === wordClass);
+  return [...new Set([...sameClassWords, ...shuffledWords])];
 }
 
 /** Asks the pool, then its padding, and only then repeats them. */

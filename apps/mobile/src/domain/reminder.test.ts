@@ -1,8 +1,8 @@
 import { calculateNextReminderMs, stepTime } from './reminder';
 
 test.each([
-  ['later today', '2027-01-08T19:59:59', '2027-01-08T20:00:00'],
-  ['tomorrow once its time has come', '2027-01-08T20:00:00', '2027-01-09T20:00:00'],
+  ['today before 20:00', '2027-01-08T19:59:59', '2027-01-08T20:00:00'],
+  ['tomorrow from 20:00', '2027-01-08T20:00:00', '2027-01-09T20:00:00'],
 ])('the 20:00 reminder is %s', (_name, now, expected) => {
   expect(calculateNextReminderMs('20:00', Date.parse(now))).toBe(Date.parse(expected));
 });

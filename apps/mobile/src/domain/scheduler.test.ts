@@ -63,7 +63,7 @@ test.each([
   expect(scheduleCard(newCard, grade, NOW_MS)).toMatchObject(expectedCounts);
 });
 
-test('a correct answer leaves the card in Wrong Words', () => {
+test('a correct answer keeps the card in Wrong Words', () => {
   const card = scheduleCard(buildCard(word, { inWrongList: true }), 'know', NOW_MS);
 
   expect(card.inWrongList).toBe(true);
@@ -79,7 +79,7 @@ test('a later answer keeps the date of the first', () => {
   expect(scheduleCard(buildCard(word), 'know', NOW_MS).introducedOn).toBe('2027-01-07');
 });
 
-test('a stage outside the scale is an error', () => {
+test('a stage out of range throws', () => {
   expect(() => calculateTransition(9, 'vague')).toThrow('stage must be between 0 and 8, got 9');
 });
 
@@ -92,7 +92,10 @@ test('after any answers, a card is learning exactly when its stage is below 3', 
 
   fc.assert(
     fc.property(grades, (answers) => {
-      const card = answers.reduce((last, grade) => scheduleCard(last, grade, NOW_MS), newCard);
+      const card = answers.reduce(
+        (previousCard, grade) => scheduleCard(previousCard, grade, NOW_MS),
+        newCard,
+      );
       expect(card.state === 'learning').toBe(card.stage < 3);
     }),
     { seed: 1 },

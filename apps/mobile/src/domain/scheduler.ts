@@ -40,7 +40,7 @@ function createTransition(stage: number, intervalMs: number): Transition {
   return { stage, intervalMs, state: stage >= FIRST_REVIEW_STAGE ? 'review' : 'learning' };
 }
 
-/** Serves both the interval shown on an answer button and the stored result. */
+/** Computes both the interval shown on an answer button and the stored result. */
 export function calculateTransition(stage: number, grade: Grade): Transition {
   switch (grade) {
     case 'know':

@@ -45,7 +45,7 @@ test.each([
   expect(checkSpelling(input, expectedKana).isCorrect).toBe(true);
 });
 
-test.each([
+describe.each([
   ['ぺじ', 'ページ', 'longVowel', 'ペ 后面少了长音 ー'],
   ['おばあさん', 'おばさん', 'longVowel', '第 3 个假名 あ 是多余的'],
   ['おうきい', 'おおきい', 'longVowel', '第 2 个假名是长音 お'],
@@ -59,11 +59,16 @@ test.each([
   ['びょういん', 'びよういん', 'smallKana', '第 2 个假名是大写的 よ'],
   ['みな', 'みんな', 'moraicNasal', 'み 后面少了拨音 ん'],
   ['kinyoubi', 'きんようび', 'moraicNasal', "ん 单独占一拍，罗马字写作 n'"],
-])('%s for %s is a %s error', (input, expectedKana, error, message) => {
+])('%s for %s', (input, expectedKana, error, message) => {
   const result = checkSpelling(input, expectedKana);
 
-  expect(result).toMatchObject({ isCorrect: false, errors: [error] });
-  expect(describeMisspelling(result).message).toBe(message);
+  test(`is a ${error} error`, () => {
+    expect(result).toMatchObject({ isCorrect: false, errors: [error] });
+  });
+
+  test(`is described as ${message}`, () => {
+    expect(describeMisspelling(result).message).toBe(message);
+  });
 });
 
 test('only the differing kana is marked', () => {

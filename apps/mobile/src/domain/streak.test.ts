@@ -1,9 +1,18 @@
 import { calculateStreak } from './streak';
 
-test('repeated and unordered dates across New Year count before studying today', () => {
-  const dates = ['2027-01-01', '2026-12-31', '2026-12-30', '2026-12-31'];
+test.each([
+  ['repeated dates', ['2027-01-01', '2027-01-02', '2027-01-02']],
+  ['unordered dates', ['2027-01-02', '2027-01-01']],
+])('%s count as a streak of 2 days', (_description, dates) => {
+  expect(calculateStreak(dates, '2027-01-02').currentDayCount).toBe(2);
+});
 
-  expect(calculateStreak(dates, '2027-01-02').currentDayCount).toBe(3);
+test('a streak continues across New Year', () => {
+  expect(calculateStreak(['2026-12-31', '2027-01-01'], '2027-01-01').currentDayCount).toBe(2);
+});
+
+test('a streak that reached yesterday is current', () => {
+  expect(calculateStreak(['2027-01-01'], '2027-01-02').currentDayCount).toBe(1);
 });
 
 test('a whole day without study ends the streak', () => {

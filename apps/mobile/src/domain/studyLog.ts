@@ -61,7 +61,7 @@ export function addActivity(log: StudyLog, activity: StudyActivity): StudyLog {
   return { ...log, ...sum, minutes: roundToMinutes(sum.durationSeconds) };
 }
 
-/** Leaves out the logs that undo has emptied, so that they do not count as study days. */
+/** Excludes the logs that undo has emptied, so that they do not count as study days. */
 export function groupLogsByDate(logs: StudyLog[]): Map<string, StudyLog[]> {
   const logsByDate = new Map<string, StudyLog[]>();
   for (const log of logs) {

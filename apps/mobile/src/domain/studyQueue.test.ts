@@ -44,7 +44,7 @@ describe('listDueItems', () => {
     ['due in 1 ms', { dueAt: '2027-01-08T01:00:00.001Z' }, 0],
     ['mastered', { state: 'mastered' }, 0],
     ['new again after an undo', { state: 'new' }, 0],
-  ] as const)('counts a card that is %s', (_description, overrides, expectedCount) => {
+  ] as const)('a card that is %s (%j) gives %i items', (_description, overrides, expectedCount) => {
     const items = listDueItems([buildCard(cat, overrides)], [], indexWords(cat), NOW_MS);
 
     expect(items).toHaveLength(expectedCount);
@@ -73,7 +73,7 @@ test('findNextDueAt skips cards that are already due', () => {
   expect(findNextDueAt(cards, indexWords(cat, dog), NOW_MS)).toBe('2027-01-09T00:00:00.000Z');
 });
 
-test('countIntroducedWords leaves out custom words', () => {
+test('countIntroducedWords excludes custom words', () => {
   const cards = [buildCard(cat), buildCard(cherry)];
 
   expect(countIntroducedWords(cards, indexWords(cat, cherry), '2027-01-07')).toBe(1);
@@ -86,7 +86,7 @@ describe('listUpcomingWords', () => {
   const knownWord = buildWord({ bookId: 'other-book', kanji: '上手', kana: 'じょうず' });
   const knownCards = [buildCard(knownWord)];
 
-  test('leaves out learned words', () => {
+  test('excludes learned words', () => {
     expect(listUpcomingWords(plan, [cat, dog], [buildCard(cat)], indexWords())).toEqual([dog]);
   });
 
@@ -120,9 +120,12 @@ test.each([
   [0, 10],
   [6, 4],
   [12, 0],
-])('with a goal of 10 and %i introduced today, %i new words remain', (introduced, expected) => {
-  expect(takeNewWords(buildWords(30), 10, introduced)).toHaveLength(expected);
-});
+])(
+  'with a goal of 10 and %i introduced today, %i new words remain',
+  (introducedCount, expected) => {
+    expect(takeNewWords(buildWords(30), 10, introducedCount)).toHaveLength(expected);
+  },
+);
 
 describe('buildStudyQueue', () => {
   test('puts due reviews before new words', () => {

@@ -92,7 +92,7 @@ export function excludeEarlierLessons(words: Word[], startLesson: number | null)
 
 /** Removes the words whose kanji and kana have a learned card in any book. */
 export function excludeKnownWords(words: Word[], cards: Card[], wordsById: WordsById): Word[] {
-  // Narrowing by kana first spares most cards the construction of a spelling key.
+  // Filtering by kana first avoids building a spelling key for most cards.
   const readings = new Set(words.map((word) => word.kana));
   const homophones = [...wordsById.values()].filter((word) => readings.has(word.kana));
   const knownKeys = new Set(

@@ -37,18 +37,18 @@ function isWrittenLike(word: StudyWord, otherWord: StudyWord): boolean {
   return forms.some((form) => otherForms.includes(form));
 }
 
-/** Two words in conflict would give one question or grid two right answers. */
+/** Two words in conflict would give one question or grid two correct answers. */
 export function hasConflict(first: StudyWord, second: StudyWord): boolean {
   return (
     hasSharedSense(first, second) || isWrittenLike(first, second) || isWrittenLike(second, first)
   );
 }
 
-/** Up to `count` of `candidates`, in order, skipping each that conflicts with an earlier one. */
-export function takeCompatibleWords(candidates: StudyWord[], count: number): StudyWord[] {
+/** Up to `maxCount` of `candidates`, in order, skipping each that conflicts with an earlier one. */
+export function takeCompatibleWords(candidates: StudyWord[], maxCount: number): StudyWord[] {
   const words: StudyWord[] = [];
   for (const candidate of candidates) {
-    if (words.length === count) {
+    if (words.length === maxCount) {
       break;
     }
     if (!words.some((word) => hasConflict(word, candidate))) {

@@ -215,7 +215,7 @@ describe('protocol 8', () => {
     expect([first, second].flatMap(listCards)).toEqual([]);
   });
 
-  test('a later answer does not bring back the card of a deleted word', async () => {
+  test('a later answer does not restore the card of a deleted word', async () => {
     const [first, second] = await createSyncedDevices(setup);
     first.store.dispatch(deleteCustomWords([word]));
     setLocalTime('10:00');

@@ -51,14 +51,17 @@ function listCardsToResend(records: RecordsState, page: SyncPull): Stored<Card>[
 
 /** Returns the records to store for one pulled page. */
 export function mergePullPage({ records, settings, sync }: RootState, page: SyncPull): ChangeSet {
-  const winners = buildRecordLists(<Name extends CollectionName>(name: Name) => {
+  const acceptedRecords = buildRecordLists(<Name extends CollectionName>(name: Name) => {
     const pulledRecords: RecordOf<Name>[] = page[name];
     return pulledRecords
       .filter((record) => isReplacedByPull(findRecord(records[name], getRecordId(record)), record))
       .map((record) => ({ syncStatus: 'synced' as const, ...record }));
   });
   return {
-    records: { ...winners, cards: winners.cards.concat(listCardsToResend(records, page)) },
+    records: {
+      ...acceptedRecords,
+      cards: acceptedRecords.cards.concat(listCardsToResend(records, page)),
+    },
     settings:
       page.settings && (!sync.hasCompletedFirstPull || isReplacedByPull(settings, page.settings))
         ? { ...page.settings, syncStatus: 'synced' }
@@ -66,7 +69,7 @@ export function mergePullPage({ records, settings, sync }: RootState, page: Sync
   };
 }
 
-/** True when `changes` bring back a custom word that this device deleted together with its card. */
+/** True when `changes` restore a custom word that this device deleted together with its card. */
 export function hasRestoredWord({ records }: RootState, changes: ChangeSet): boolean {
   return changes.records.customWords.some(
     (word) => !word.deleted && findRecord(records.customWords, word.id)?.deleted,

@@ -1,6 +1,7 @@
 import { createInMemoryServer } from '../../dev/server/createInMemoryServer';
 import { buildCard, buildCustomWord, buildWords } from '../../dev/testing/builders';
 import { getSampleWord, readStoredState, startFakeTime } from '../../dev/testing/device';
+import { buildPaper } from '../../dev/testing/paperBuilders';
 import {
   answerWord,
   createSignedInDevice,
@@ -12,7 +13,8 @@ import {
   restartDevice,
   syncDevices,
 } from '../../dev/testing/syncSteps';
-import { createRecordId, saveRecords } from '../store/records/recordThunks';
+import { startSection } from '../store/papers/paperThunks';
+import { saveRecords } from '../store/records/recordThunks';
 import { saveSettings } from '../store/settings/settingsThunks';
 import { selectPendingCount, selectRejectedChanges } from './syncSelectors';
 import { requestManualSync } from './syncThunks';
@@ -82,21 +84,10 @@ test('a push does not contain the local sync status', async () => {
   expect(device.services.inMemoryServer.requests[0]?.body).toHaveProperty('cards', [card]);
 });
 
-test('a draft paper attempt is not pending', async () => {
-  const startedAt = '2027-01-08T01:00:00.000Z';
-  const draft = {
-    id: createRecordId(),
-    paperId: 'n5',
-    answers: {},
-    sectionScores: {},
-    sectionIndex: 0,
-    sectionStartedAt: startedAt,
-    startedAt,
-    submittedAt: null,
-    updatedAt: startedAt,
-  };
+test('a paper draft is not pending', async () => {
+  const { store } = await createSignedInDevice();
 
-  const { store } = await createSignedInDevice({ paperAttempts: [draft] });
+  store.dispatch(startSection(buildPaper()));
 
   expect(selectPendingCount(store.getState())).toBe(0);
 });

@@ -70,7 +70,7 @@ describe('protocol 10: the first sign-in on a device', () => {
     expect(getServerRecords(device).settings?.dailyNewGoal).toBe(10);
   });
 
-  test('takes one request and uploads nothing when the device is untouched', async () => {
+  test('only pulls when the device has no changes', async () => {
     const device = await createSignedInDevice();
 
     await syncDevices(device);

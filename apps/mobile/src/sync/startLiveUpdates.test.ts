@@ -32,11 +32,11 @@ async function launchDevices() {
   return devices;
 }
 
-async function pushRivalScore({ services }: Device) {
+async function pushOtherUserScore({ services }: Device) {
   const at = '2027-01-08T01:00:00.000Z';
   const challengeScores = [{ id: createRecordId(), score: 30, at, updatedAt: at }];
-  services.inMemoryServer.grantPremium('rival@kotoha.test');
-  services.inMemoryServer.pushRecords('rival@kotoha.test', { challengeScores });
+  services.inMemoryServer.grantPremium('other@kotoha.test');
+  services.inMemoryServer.pushRecords('other@kotoha.test', { challengeScores });
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -79,7 +79,7 @@ test.each([
   const [device] = await launchDevices();
   changes.forEach((isOpen) => device.store.dispatch(leaderboardVisibilityChanged(isOpen)));
 
-  await pushRivalScore(device);
+  await pushOtherUserScore(device);
 
   expect(selectLeaderboardRevision(device.store.getState())).toBe(expected);
 });
@@ -101,7 +101,7 @@ test('a reconnect renews the leaderboard subscription', async () => {
   device.store.dispatch(leaderboardVisibilityChanged(true));
   await restartServer(device);
 
-  await pushRivalScore(device);
+  await pushOtherUserScore(device);
 
   expect(selectLeaderboardRevision(device.store.getState())).toBe(3);
 });

@@ -10,12 +10,8 @@ import {
   type SyncedRecord,
 } from './changeSet';
 
-function isDraftAttempt(record: SyncedRecord): boolean {
-  return 'submittedAt' in record && record.submittedAt === null;
-}
-
 const listUnsyncedRecords = memoizeByShard(<Value extends SyncedRecord>(shard: Value[]) =>
-  shard.filter((record) => record.syncStatus !== 'synced' && !isDraftAttempt(record)),
+  shard.filter((record) => record.syncStatus !== 'synced'),
 );
 
 /** The pending and the rejected records, which exist only on this device. */

@@ -10,7 +10,7 @@ import { assertSession } from './syncThunks';
 
 /**
  * Runs one sync, and rejects if it fails. Does nothing while signed out. Calls must not overlap;
- * in the app, dispatch `syncRequested` and `startSync` runs them in turn.
+ * in the app, dispatch `syncRequested` and `startSync` runs them sequentially.
  */
 export function synchronizeRecords(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {

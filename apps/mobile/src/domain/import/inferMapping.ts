@@ -1,7 +1,7 @@
+import { KANA_PATTERN } from '../kana';
 import type { ColumnMapping } from './columns';
 import { hasReading, isPlausibleSpelling, parseSpelling } from './furigana';
 
-const KANA_PATTERN = /[ぁ-ゖァ-ヺ]/;
 const CJK_PATTERN = /[ぁ-ゖァ-ヺ一-鿿]/;
 const LESSON_PATTERN = /^第.{1,5}[课課]$/;
 const PART_OF_SPEECH_PATTERN =

@@ -175,11 +175,11 @@ describe('limits', () => {
     ['empty', ' \n\t\n'],
     ['empty', '假名,释义'],
     ['singleColumn', 'ねこ 猫\nいぬ 狗'],
-  ])('refuses text with the code %s', (code, text) => {
+  ])('rejects text with the code %s', (code, text) => {
     expect(parseWordTable(text)).toEqual({ code });
   });
 
-  test('an unclosed quote is refused with its line number', () => {
+  test('an unclosed quote is rejected with its line number', () => {
     expect(parseWordTable('ねこ,猫\nいぬ,"狗\nとり,鸟')).toEqual({
       code: 'unbalancedQuotes',
       lineNumber: 2,

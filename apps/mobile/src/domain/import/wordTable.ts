@@ -57,28 +57,32 @@ function getMedianCellCount(rows: TableRow[]): number {
 }
 
 /** A required field that the header does not name takes its inferred column, if that is free. */
-function completeMapping(named: ColumnMapping, inferred: ColumnMapping): ColumnMapping {
-  const namedIndexes: (number | undefined)[] = Object.values(named);
-  const [kana, meaningZh] = [inferred.kana, inferred.meaningZh].map((index) =>
-    namedIndexes.includes(index) ? undefined : index,
+function completeMapping(
+  headerMapping: ColumnMapping,
+  inferredMapping: ColumnMapping,
+): ColumnMapping {
+  const headerIndexes: (number | undefined)[] = Object.values(headerMapping);
+  const [kana, meaningZh] = [inferredMapping.kana, inferredMapping.meaningZh].map((index) =>
+    headerIndexes.includes(index) ? undefined : index,
   );
-  return { kana, meaningZh, ...named };
+  return { kana, meaningZh, ...headerMapping };
 }
 
 function buildTable(rows: TableRow[], headerCells: string[]): WordTable {
   const columns = listColumns(rows);
-  const named = parseHeader(headerCells);
+  const headerMapping = parseHeader(headerCells);
   const sampleRows = rows.slice(0, INFERENCE_ROW_COUNT).map(({ cells }) => cells);
-  const inferred = inferMapping(
+  const inferredMapping = inferMapping(
     sampleRows.some(isWordRow) ? sampleRows.filter(isWordRow) : sampleRows,
     columns.map(({ index }) => index),
   );
   return {
     rows,
     columns,
-    expectedCellCount: named === null ? getMedianCellCount(rows) : headerCells.length,
-    hasHeader: named !== null,
-    mapping: named === null ? inferred : completeMapping(named, inferred),
+    expectedCellCount: headerMapping === null ? getMedianCellCount(rows) : headerCells.length,
+    hasHeader: headerMapping !== null,
+    mapping:
+      headerMapping === null ? inferredMapping : completeMapping(headerMapping, inferredMapping),
   };
 }
 

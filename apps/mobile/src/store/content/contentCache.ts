@@ -9,7 +9,7 @@ export function readCachedValue<Value>(storage: KeyValueStorage, key: string): V
   }
 }
 
-/** Returns false when the storage refuses the value, which in practice means a full disk. */
+/** Returns false when `storage.setItem` throws, which in practice means a full disk. */
 export function writeCachedValue(storage: KeyValueStorage, key: string, value: unknown): boolean {
   try {
     storage.setItem(key, JSON.stringify(value));

@@ -127,13 +127,20 @@ test('an unreadable cached book counts as not downloaded', async () => {
   expect(countCachedWords(await readStoredState(services))).toBeUndefined();
 });
 
-test('the card of a removed word is kept but not counted', async () => {
-  const { store } = await createOutdatedDevice(buildBook(buildWords(2)));
+describe('the card of a removed word', () => {
+  async function downloadTwoOfThreeWords() {
+    const { store } = await createOutdatedDevice(buildBook(buildWords(2)));
+    await store.dispatch(downloadRequiredBooks());
+    return store.getState();
+  }
 
-  await store.dispatch(downloadRequiredBooks());
+  test('is kept', async () => {
+    expect(selectCards(await downloadTwoOfThreeWords())).toHaveLength(3);
+  });
 
-  expect(selectCards(store.getState())).toHaveLength(3);
-  expect(selectBookProgress(store.getState(), 'test-book').learnedCount).toBe(2);
+  test("does not count toward the book's progress", async () => {
+    expect(selectBookProgress(await downloadTwoOfThreeWords(), 'test-book').learnedCount).toBe(2);
+  });
 });
 
 test('cards of a cached book that becomes premium are not due', async () => {

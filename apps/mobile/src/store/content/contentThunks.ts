@@ -12,6 +12,7 @@ import {
   catalogLoaded,
   downloadChanged,
   selectBook,
+  selectCatalog,
 } from './contentSlice';
 
 const CATALOG_CACHE_KEY = 'catalog';
@@ -43,7 +44,7 @@ export function refreshCatalog(): AppThunk<Promise<WordBook[]>> {
   return async (dispatch, getState, { api, services }) => {
     const catalog = await fetchBooks(api);
     // An equal catalog keeps its reference, so that the word indexes are not rebuilt.
-    if (JSON.stringify(catalog) !== JSON.stringify(getState().content.catalog)) {
+    if (JSON.stringify(catalog) !== JSON.stringify(selectCatalog(getState()))) {
       writeCachedValue(services.cacheStorage, CATALOG_CACHE_KEY, catalog);
       dispatch(catalogLoaded(catalog));
     }

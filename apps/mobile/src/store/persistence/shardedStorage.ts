@@ -6,7 +6,7 @@ import { type Collection, createCollection } from '../records/collection';
 
 /**
  * Written in this order, after the records. Keys are not written atomically, so a value that
- * vouches for others comes after them: the pull cursor in `sync`, and the version in `_persist`.
+ * depends on others comes after them: the pull cursor in `sync`, and the version in `_persist`.
  */
 export const PERSISTED_SLICE_NAMES = [
   'settings',

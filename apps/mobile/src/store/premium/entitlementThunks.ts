@@ -14,7 +14,7 @@ import {
 } from './premiumSlice';
 
 /** The errors that another upload of the same receipt would repeat. */
-const REFUSALS_BY_ERROR_CODE: Record<string, VerificationStatus> = {
+const FINAL_STATUSES_BY_ERROR_CODE: Record<string, VerificationStatus> = {
   receipt_already_claimed: 'claimed',
   invalid_request: 'rejected',
   payload_too_large: 'rejected',
@@ -85,7 +85,7 @@ function uploadReceipt(receipt: string): AppThunk<Promise<VerificationStatus | '
       }
       return status;
     } catch (error) {
-      return REFUSALS_BY_ERROR_CODE[toRequestFailure(error).code] ?? 'uploadFailed';
+      return FINAL_STATUSES_BY_ERROR_CODE[toRequestFailure(error).code] ?? 'uploadFailed';
     }
   };
 }

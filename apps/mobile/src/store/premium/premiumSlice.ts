@@ -69,7 +69,7 @@ export const selectOwnReceipt = createSelector(
   (storedReceipt, user) => (storedReceipt?.buyerId === user?.id ? storedReceipt : null),
 );
 
-/** A refusal is reported only until the refused subscription ends. */
+/** `rejected` and `claimed` are reported only until the receipt's `expiresAt`. */
 export const selectVerificationStatus = createSelector(
   [selectOwnReceipt, selectNowMs],
   (ownReceipt, nowMs) =>

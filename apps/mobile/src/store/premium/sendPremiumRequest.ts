@@ -4,7 +4,7 @@ import { toRequestFailure } from '../../api/errors';
 import { entitlementChanged } from '../sync/liveUpdatesSlice';
 import type { AppThunk } from '../types';
 
-/** Only a member calls `fetchResult`, so a refusal means that the stored Entitlement is stale. */
+/** Only a member calls `fetchResult`, so a 403 means that the stored Entitlement is stale. */
 export function sendPremiumRequest<Result>(
   fetchResult: (api: AxiosInstance) => Promise<Result>,
 ): AppThunk<Promise<Result>> {

@@ -94,7 +94,7 @@ describe('undoing the only answer', () => {
     ]);
   });
 
-  test('puts the word back at the front of the queue', async () => {
+  test('restores the word to the head of the queue', async () => {
     expect(selectStudyQueue(await answerAndUndo())[0]?.word.kanji).toBe('猫');
   });
 });
