@@ -1,3 +1,4 @@
+import { signedOut } from '../../src/store/account/accountSlice';
 import { test } from '../support/screenshotTest';
 
 const settings = { activeBookId: 'jlpt-n5', dailyNewGoal: 10 };
@@ -23,6 +24,15 @@ test('with an exam plan', async ({ openApp, captureScreen }) => {
 test('with a locked book', async ({ openApp, captureScreen }) => {
   await openApp({ settings: { activeBookId: 'exam203-core' } });
   await captureScreen('home-locked');
+});
+
+test('after the session has expired', async ({ openApp, captureScreen }) => {
+  await openApp({
+    account: 'premium',
+    settings: { activeBookId: 'exam203-core' },
+    actions: [signedOut('sessionExpired')],
+  });
+  await captureScreen('home-session-expired');
 });
 
 test('offline before the download', async ({ openApp, captureScreen }) => {

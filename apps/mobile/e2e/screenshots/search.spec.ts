@@ -11,6 +11,10 @@ test('search and word detail', async ({ page, openApp, captureScreen }) => {
   await page.getByLabel('搜索单词').fill('图书馆');
   await page.getByRole('button', { name: '図書館' }).click();
   await captureScreen('word-detail');
+  await page.getByRole('button', { name: '返回' }).click();
+  await page.getByLabel('搜索单词').fill('atarashii');
+  await page.getByRole('button', { name: '新しい' }).click();
+  await captureScreen('word-detail-pitch-accent');
 });
 
 test('search without a book', async ({ page, openApp, captureScreen }) => {

@@ -59,7 +59,7 @@ export function DueForecast(): ReactElement {
         })}
       </View>
       {totalCount > 0 && (
-        <Typography variant="caption" color="muted" className="text-center">
+        <Typography variant="caption" color="muted" className="pt-2 text-center">
           今天的数量包含稍后才到期的词
         </Typography>
       )}
