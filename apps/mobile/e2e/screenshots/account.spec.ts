@@ -1,13 +1,22 @@
 import type { Page } from '@playwright/test';
 
 import { buildCard, buildCustomWord } from '../../dev/testing/builders';
-import { signedOut } from '../../src/store/account/accountSlice';
+import { buildDraft, buildPaper } from '../../dev/testing/paperBuilders';
+import { signedIn, signedOut } from '../../src/store/account/accountSlice';
+import { draftSaved } from '../../src/store/papers/papersSlice';
 import { pressButtons } from '../support/pressButtons';
-import { getBookWords, NOW_MS, test } from '../support/screenshotTest';
+import { getBookWords, NOW_MS, type OpenedApp, test } from '../support/screenshotTest';
 
 async function submitEmail(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: '邮箱' }).fill(email);
   await pressButtons(page, '获取验证码');
+}
+
+async function signInFromSettings(page: Page, app: OpenedApp): Promise<void> {
+  await pressButtons(page, /^(重新)?登录/);
+  await submitEmail(page, 'xiaoye@kotoha.test');
+  const code = await app.evaluate(({ server }) => server.getLoginCode('xiaoye@kotoha.test'));
+  await page.getByRole('textbox', { name: '验证码' }).fill(code);
 }
 
 test('SignIn', async ({ page, openApp, captureScreen }) => {
@@ -52,10 +61,24 @@ for (const { name, reason, historyDayCount } of ACCOUNT_SWITCH_CASES) {
     await pressButtons(page, '设置');
     await captureScreen(`account-rows-signed-out-${name}`);
 
-    await pressButtons(page, /^(重新)?登录/);
-    await submitEmail(page, 'xiaoye@kotoha.test');
-    const code = await app.evaluate(({ server }) => server.getLoginCode('xiaoye@kotoha.test'));
-    await page.getByRole('textbox', { name: '验证码' }).fill(code);
+    await signInFromSettings(page, app);
+    await captureScreen(`sign-in-switch-${name}`);
+  });
+}
+
+const DATA_LOSS_CASES = [
+  { name: 'draft', action: draftSaved(buildDraft(buildPaper())) },
+  {
+    name: 'same-email',
+    action: signedIn({ id: crypto.randomUUID(), email: 'xiaoye@kotoha.test' }),
+  },
+];
+
+for (const { name, action } of DATA_LOSS_CASES) {
+  test(`Account switch: ${name}`, async ({ page, openApp, captureScreen }) => {
+    const app = await openApp({ account: 'free', actions: [action, signedOut()] });
+    await pressButtons(page, '设置');
+    await signInFromSettings(page, app);
     await captureScreen(`sign-in-switch-${name}`);
   });
 }

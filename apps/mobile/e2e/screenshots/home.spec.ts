@@ -26,6 +26,16 @@ test('with a locked book', async ({ openApp, captureScreen }) => {
   await captureScreen('home-locked');
 });
 
+test('after the membership has expired', async ({ openApp, captureScreen }) => {
+  await openApp({ account: 'expired', settings: { activeBookId: 'exam203-core' } });
+  await captureScreen('home-membership-expired');
+});
+
+test('with a removed book', async ({ openApp, captureScreen }) => {
+  await openApp({ settings: { activeBookId: 'removed-book' } });
+  await captureScreen('home-book-removed');
+});
+
 test('after the session has expired', async ({ openApp, captureScreen }) => {
   await openApp({
     account: 'premium',

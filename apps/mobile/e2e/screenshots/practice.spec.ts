@@ -187,6 +187,16 @@ test('challenge', async ({ page, openApp, captureScreen }) => {
   await captureScreen('challenge-result');
 });
 
+test('challenge with a cognate', async ({ page, openApp, captureScreen }) => {
+  await openApp(buildState([school, cat, eat, hospital]));
+  await openHubEntry(page, /限时挑战/);
+  await pressButton(page, '开始挑战');
+  await captureScreen('challenge-cognate');
+  await freezeFeedback(page);
+  await pressButton(page, getChoiceText(school));
+  await captureScreen('challenge-cognate-answered');
+});
+
 test('longest grammar patterns', async ({ page, openApp, captureScreen }) => {
   const patterns = getBookWords('grammar-elementary');
   const words = new Set([

@@ -39,7 +39,7 @@ interface OpenOptions extends StoredState {
   setUp?: (device: ScreenshotDevice) => unknown;
 }
 
-interface OpenedApp {
+export interface OpenedApp {
   /** Runs a function in the page: `app.evaluate(({ server }) => server.setOnline(false))`. */
   evaluate: JSHandle<ScreenshotDevice>['evaluate'];
   /** Sends the app to the background and returns it to the foreground `durationMs` later. */
